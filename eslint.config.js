@@ -53,7 +53,10 @@ export default defineConfig(
       "import/parsers": { "@typescript-eslint/parser": [".ts", ".tsx"] },
       "import/extensions": [".ts", ".tsx"],
     },
-    rules: { "@typescript-eslint/consistent-type-definitions": ["error", "type"] },
+    rules: {
+      "@typescript-eslint/consistent-type-definitions": ["error", "type"],
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
   },
   {
     files: ["**/*.{ts,tsx}"],

@@ -1,0 +1,4 @@
+export type Translator = {
+  languages: () => Promise<string[]>;
+  translate: (text: string, source: string, target: string) => Promise<string>;
+};
