@@ -51,6 +51,10 @@ export type ListedCase = z.infer<typeof listedCaseSchema>;
 export const caseListSchema = z.object({ shops: z.array(z.extend(shopSchema, { cases: z.array(listedCaseSchema) })) });
 export type CaseList = z.infer<typeof caseListSchema>;
 
+/** One page of a shop's cases. The last page has no cursor. */
+export const casePageSchema = z.object({ cases: z.array(caseSchema), cursor: z.nullable(z.string()) });
+export type CasePage = z.infer<typeof casePageSchema>;
+
 export const caseHistorySchema = z.extend(caseSchema, {
   shop: shopSchema,
   messages: z.array(messageSchema),

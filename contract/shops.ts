@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { idSchema } from "./fields";
+import { idSchema, timeSchema } from "./fields";
 import { TEXT_LIMITS } from "./limits";
 import { filledIn, oneLine } from "./text";
 
@@ -30,5 +30,21 @@ export const newShopSchema = z.object({
 });
 export type NewShop = z.infer<typeof newShopSchema>;
 
+export const shopChangeSchema = z.partial(newShopSchema);
+export type ShopChange = z.infer<typeof shopChangeSchema>;
+
+export const shopListSchema = z.object({ shops: z.array(shopSchema) });
+export type ShopList = z.infer<typeof shopListSchema>;
+
 export const shopWithKeySchema = z.object({ shop: shopSchema, apiKey: z.string() });
 export type ShopWithKey = z.infer<typeof shopWithKeySchema>;
+
+export const SHOP_EVENT_TYPES = ["case.created", "message.created"] as const;
+
+export const eventPageSchema = z.object({
+  events: z.array(
+    z.object({ type: z.enum(SHOP_EVENT_TYPES), caseId: idSchema, messageId: z.optional(idSchema), at: timeSchema }),
+  ),
+  cursor: z.string(),
+});
+export type EventPage = z.infer<typeof eventPageSchema>;

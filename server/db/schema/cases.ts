@@ -1,5 +1,5 @@
-import { AUTHORS, CASE_STATUSES } from "@complaint-tracker/contract";
-import { boolean, date, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { AUTHORS, CASE_STATUSES, SHOP_EVENT_TYPES } from "@complaint-tracker/contract";
+import { bigint, boolean, date, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 import { users } from "./users";
 
@@ -9,6 +9,8 @@ export const shops = pgTable("shops", {
   orgNumber: text().notNull().unique(),
   supportsNewCases: boolean().notNull(),
   keyHash: text().notNull().unique(),
+  /** The number of the newest event in the shop's feed. */
+  lastEvent: bigint({ mode: "number" }).notNull().default(0),
 });
 
 export const cases = pgTable(
@@ -26,9 +28,14 @@ export const cases = pgTable(
     description: text().notNull(),
     status: text({ enum: CASE_STATUSES }).notNull(),
     createdAt: instant().notNull(),
+    /** The time of the newest item in the case's timeline. */
     updatedAt: instant().notNull(),
   },
-  (table) => [unique().on(table.shopId, table.reference), index().on(table.customerEmail)],
+  (table) => [
+    unique().on(table.shopId, table.reference),
+    index().on(table.customerEmail),
+    index().on(table.shopId, table.createdAt, table.id),
+  ],
 );
 
 export const messages = pgTable(
@@ -73,4 +80,34 @@ export const readMarks = pgTable(
     at: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.caseId] }), index().on(table.caseId)],
+);
+
+export const translations = pgTable(
+  "translations",
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: "cascade" }),
+    targetLanguage: text().notNull(),
+    text: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.messageId, table.targetLanguage] })],
+);
+
+export const shopEvents = pgTable(
+  "shop_events",
+  {
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id),
+    number: bigint({ mode: "number" }).notNull(),
+    type: text({ enum: SHOP_EVENT_TYPES }).notNull(),
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id, { onDelete: "cascade" }),
+    messageId: uuid(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.shopId, table.number] }), index().on(table.caseId)],
 );

@@ -1,0 +1,31 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Database } from "../db/database";
+import { readMarks } from "../db/schema/cases";
+import type { Consumer, Party } from "../http/access";
+import type { Parts } from "../parts";
+import { lockCase } from "./lookup";
+
+/** A read mark is the consumer's own: to a shop there is none. */
+export async function lastReadAt(party: Party, db: Database, caseId: string): Promise<Date | null> {
+  if (party.kind === "shop") return null;
+  const [mark] = await db
+    .select({ at: readMarks.at })
+    .from(readMarks)
+    .where(and(eq(readMarks.userId, party.id), eq(readMarks.caseId, caseId)));
+  return mark?.at ?? null;
+}
+
+/** The mark stays within the case's timeline, so a time in the future hides nothing that is yet to come. */
+export function markRead(consumer: Consumer, { db }: Parts, caseId: string, upTo?: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { createdAt, updatedAt } = await lockCase(consumer, tx, caseId);
+    const asked = upTo ? Math.max(Date.parse(upTo), createdAt.getTime()) : Infinity;
+    await tx
+      .insert(readMarks)
+      .values({ userId: consumer.id, caseId, at: new Date(Math.min(asked, updatedAt.getTime())) })
+      .onConflictDoUpdate({
+        target: [readMarks.userId, readMarks.caseId],
+        set: { at: sql`greatest(${readMarks.at}, excluded.at)` },
+      });
+  });
+}
