@@ -11,3 +11,5 @@ export const users = pgTable("users", {
   notifyByEmail: boolean().notNull().default(true),
   createdAt: instant().notNull(),
 });
+
+export type UserRow = typeof users.$inferSelect;
