@@ -37,7 +37,7 @@ export async function caseHistory(party: Party, { db }: Parts, caseId: string): 
   return {
     ...caseView(row, readAt),
     shop,
-    messages: messageRows.map((message) => messageView(message, photoIds.get(message.id) ?? [])),
+    messages: messageRows.map((message) => messageView(party, message, photoIds.get(message.id) ?? [])),
     statusEvents: eventRows.map((event) => ({ ...event, at: event.at.toISOString() })),
     attachments: photos.filter(({ messageId }) => photoIds.has(messageId)),
   };

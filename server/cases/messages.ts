@@ -9,12 +9,17 @@ import { queueNotification } from "../notifications/queue";
 import type { Parts } from "../parts";
 import { claimPhotos, sentPhotosOf } from "../photos/attachments";
 import { recordEvent } from "../shops/events";
-import { detectLanguage } from "../translation/detection";
 import { caseClosed, lockCase } from "./lookup";
 import { advanceCase, nextItemTime } from "./timeline";
 import { messageView, type Stored } from "./views";
 
-async function repeatedMessage(tx: Database, id: string, caseId: string, author: Author): Promise<Message> {
+async function repeatedMessage(
+  party: Party,
+  tx: Database,
+  id: string,
+  caseId: string,
+  author: Author,
+): Promise<Message> {
   const [row] = await tx
     .select()
     .from(messages)
@@ -22,13 +27,14 @@ async function repeatedMessage(tx: Database, id: string, caseId: string, author:
   if (!row) throw idConflict();
   const photos = (await sentPhotosOf(tx, caseId)).filter((photo) => photo.messageId === id);
   return messageView(
+    party,
     row,
     photos.map((photo) => photo.id),
   );
 }
 
 /** Adds a message with its photos, and tells the other side. Only a shop chooses the author. */
-export async function addMessage(
+export function addMessage(
   party: Party,
   { db, now }: Parts,
   caseId: string,
@@ -36,17 +42,16 @@ export async function addMessage(
 ): Promise<Stored<Message>> {
   const { id = randomUUID(), body, attachmentIds } = input;
   const author = party.kind === "consumer" ? "customer" : (input.author ?? "shop");
-  const language = body === "" ? null : await detectLanguage(body);
 
   return db.transaction(async (tx) => {
     const locked = await lockCase(party, tx, caseId);
     const at = nextItemTime(locked, now());
     const [row] = await tx
       .insert(messages)
-      .values({ id, caseId, author, body, language, createdAt: at })
+      .values({ id, caseId, author, body, createdAt: at })
       .onConflictDoNothing()
       .returning();
-    if (!row) return { created: false, record: await repeatedMessage(tx, id, caseId, author) };
+    if (!row) return { created: false, record: await repeatedMessage(party, tx, id, caseId, author) };
     if (party.kind === "consumer" && locked.status === "closed") throw caseClosed();
 
     await claimPhotos(party, tx, caseId, id, attachmentIds);
@@ -55,6 +60,6 @@ export async function addMessage(
     if (party.kind === "consumer") {
       await recordEvent(tx, { shopId: locked.shopId, type: "message.created", caseId, messageId: id, at });
     }
-    return { created: true, record: messageView(row, attachmentIds) };
+    return { created: true, record: messageView(party, row, attachmentIds) };
   });
 }

@@ -1,5 +1,6 @@
 import type { Case, Message, Shop } from "@complaint-tracker/contract";
 import { shops, type messages } from "../db/schema/cases";
+import type { Party } from "../http/access";
 import type { CaseRow } from "./lookup";
 
 /** The outcome of a write that may be a repeat. */
@@ -22,6 +23,12 @@ export function caseView(row: CaseRow, lastReadAt: Date | null = null): Case {
   };
 }
 
-export function messageView(row: typeof messages.$inferSelect, attachmentIds: string[]): Message {
-  return { ...row, createdAt: row.createdAt.toISOString(), attachmentIds };
+/** The language is detected at the first translation, so it would tell a shop that the message has been read. */
+export function messageView(party: Party, row: typeof messages.$inferSelect, attachmentIds: string[]): Message {
+  return {
+    ...row,
+    language: party.kind === "shop" ? null : row.language,
+    createdAt: row.createdAt.toISOString(),
+    attachmentIds,
+  };
 }

@@ -5,6 +5,7 @@ import { cases, messages, translations } from "../db/schema/cases";
 import type { Consumer } from "../http/access";
 import { invalidField, Refusal } from "../http/refusal";
 import type { Parts } from "../parts";
+import { detectLanguage } from "./detection";
 
 function engineFailed(cause: unknown): never {
   throw new Refusal("translation_unavailable", "The translation service did not answer. Try again.", {}, { cause });
@@ -30,8 +31,9 @@ export async function translateMessage(
       .where(and(eq(messages.id, messageId), reachableBy(consumer))),
   );
   if (!translator) throw new Refusal("translation_unavailable", "This server has no translation service.");
-  // A message of photos alone has no language, and reads the same in all.
-  const detectedLanguage = language ?? target;
+  // A message of photos alone reads the same in every language.
+  if (body === "") return { text: body, detectedLanguage: target };
+  const detectedLanguage = language ?? (await detectLanguage(body));
   if (detectedLanguage === target) return { text: body, detectedLanguage };
   if (cached !== null) return { text: cached, detectedLanguage };
 
@@ -41,6 +43,7 @@ export async function translateMessage(
   await db.transaction(async (tx) => {
     // The shop may have erased the case while the engine worked.
     await lockCase(consumer, tx, caseId);
+    await tx.update(messages).set({ language: detectedLanguage }).where(eq(messages.id, messageId));
     await tx
       .insert(translations)
       .values({ messageId, targetLanguage: target, text, createdAt: now() })
