@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { startStandIn } from "@complaint-tracker/stand-in";
-import { memoryDatabase } from "@complaint-tracker/stand-in/memoryParts";
+import { memoryDatabase, memoryStorage } from "@complaint-tracker/stand-in/memoryParts";
 import { driveApi } from "@complaint-tracker/stand-in/tests/apiDriver";
 import pg from "pg";
 import { openPostgres } from "../../db/postgres";
+import { s3Storage } from "../../storage/s3";
 
 /** An empty database on the PostgreSQL server that `npm run test:services` started. */
 export async function createPostgresDatabase() {
@@ -15,6 +16,17 @@ export async function createPostgresDatabase() {
   return url.href;
 }
 
+/** The bucket that `npm run test:services` made, if any. */
+export const TEST_S3 = process.env.TEST_S3_ENDPOINT && {
+  endpoint: process.env.TEST_S3_ENDPOINT,
+  bucket: process.env.TEST_S3_BUCKET,
+  region: process.env.TEST_S3_REGION,
+  accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID,
+  secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY,
+};
+
+export const testStorage = () => (TEST_S3 ? s3Storage(TEST_S3) : memoryStorage());
+
 /** A listening server on the real services where they run, and in memory otherwise. One a test file is enough. */
 export async function startTestServer(options = {}) {
   const databaseUrl = process.env.TEST_DATABASE_URL && (await createPostgresDatabase());
@@ -23,7 +35,7 @@ export async function startTestServer(options = {}) {
     const standIn = await startStandIn({ db, ...options, ...more });
     return { ...standIn, ...driveApi(standIn.url) };
   };
-  const first = await listen(database.db, {});
+  const first = await listen(database.db, { storage: options.storage ?? testStorage() });
   const closers = [database.close, first.close];
 
   return {

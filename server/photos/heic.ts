@@ -1,0 +1,44 @@
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { crc32, deflateSync } from "node:zlib";
+import { fittedSize, type PixelSize } from "@complaint-tracker/contract";
+import sharp, { type Metadata } from "sharp";
+
+const DECODE_TIMEOUT_MS = 60_000;
+const PNG_HEADER_BYTES = 33;
+
+/** Decodes to upright RGBA on a thread of its own, whose memory goes when it ends. */
+async function decodePixels(file: Buffer, size: PixelSize): Promise<Uint8ClampedArray> {
+  const worker = new Worker(new URL("heic.worker.js", import.meta.url), {
+    workerData: { file, ...size },
+    execArgv: [],
+    // The decoder prints what it finds wrong with a file. That stays out of the log.
+    stdout: true,
+    stderr: true,
+  });
+  try {
+    const [pixels] = await once(worker, "message", { signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
+    return pixels;
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** Says which profile a PNG's pixels are in. sharp can convert to a profile, but cannot assign one to raw pixels. */
+function withProfile(png: Buffer, profile: Buffer): Buffer {
+  const content = Buffer.concat([Buffer.from("iCCPicc\0\0"), deflateSync(profile)]);
+  const chunk = Buffer.concat([Buffer.alloc(4), content, Buffer.alloc(4)]);
+  chunk.writeUInt32BE(content.length - 4);
+  chunk.writeUInt32BE(crc32(content), chunk.length - 4);
+  return Buffer.concat([png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)]);
+}
+
+/** sharp reads a HEIC's header but not its pixels. This gives them at the stored size, with their colour profile. */
+export async function heicAsPng(file: Buffer, { width, height, icc }: Metadata): Promise<Buffer> {
+  const pixels = await decodePixels(file, { width, height });
+  const png = await sharp(pixels, { raw: { width, height, channels: 4 } })
+    .resize({ ...fittedSize({ width, height }), fit: "fill" })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return icc ? withProfile(png, icc) : png;
+}

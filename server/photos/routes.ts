@@ -1,0 +1,61 @@
+import { attachmentSchema } from "@complaint-tracker/contract";
+import multipart from "@fastify/multipart";
+import * as z from "zod/mini";
+import { partyOf } from "../http/access";
+import { idParams, type Api } from "../http/api";
+import type { Parts } from "../parts";
+import { stagePhoto } from "./staging";
+import { UPLOAD_FORM, withUpload } from "./uploadForm";
+import { uploadQueue } from "./uploadQueue";
+import { viewPhoto } from "./viewing";
+
+const SIDES = [
+  { access: "consumer", prefix: "" },
+  { access: "shop", prefix: "/shop" },
+] as const;
+
+const VIEWS = [
+  { variant: "full", suffix: "", summary: "A photo" },
+  { variant: "thumbnail", suffix: "/thumbnail", summary: "A photo's thumbnail" },
+] as const;
+
+const JPEG_REPLY = { content: { "image/jpeg": { schema: z.any() } } };
+
+export async function photoRoutes(api: Api, parts: Parts): Promise<void> {
+  await api.register(multipart);
+  const queue = uploadQueue();
+
+  for (const { access, prefix } of SIDES) {
+    api.post(
+      `${prefix}/cases/:id/attachments`,
+      {
+        config: { access, streamedBody: UPLOAD_FORM },
+        schema: {
+          summary: "Upload a photo, for a message to name",
+          params: idParams,
+          response: { 200: attachmentSchema, 201: attachmentSchema },
+        },
+      },
+      async (request, reply) => {
+        const party = partyOf(request);
+        const { attachment, isNew } = await queue.admit(party, () =>
+          withUpload(request, (upload) =>
+            stagePhoto(party, parts, { caseId: request.params.id, id: upload.id }, () => queue.decode(upload)),
+          ),
+        );
+        return reply.status(isNew ? 201 : 200).send(attachment);
+      },
+    );
+
+    for (const { variant, suffix, summary } of VIEWS) {
+      api.get(
+        `${prefix}/attachments/:id${suffix}`,
+        { config: { access }, schema: { summary, params: idParams, response: { 200: JPEG_REPLY } } },
+        async (request, reply) => {
+          const bytes = await viewPhoto(partyOf(request), parts, request.params.id, variant);
+          return reply.type("image/jpeg").send(bytes);
+        },
+      );
+    }
+  }
+}
