@@ -1,13 +1,13 @@
-import { SERVER_MARK_HEADER } from "@complaint-tracker/contract";
-import fastify from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
-import * as z from "zod/mini";
+import etag from "@fastify/etag";
 import { accountRoutes } from "./account/routes";
 import { caseRoutes } from "./cases/routes";
-import { guardRoutes } from "./http/access";
+import { guardRoutes, type Authenticators } from "./http/access";
 import type { Api } from "./http/api";
-import { answerError } from "./http/errors";
-import { notFound } from "./http/refusal";
+import { baseServer } from "./http/baseServer";
+import { describeRoutes } from "./http/openApi";
+import { openRoutes } from "./http/openRoutes";
+import { requestCounter } from "./http/requestRate";
+import { serveWebApp } from "./http/webApp";
 import type { Parts } from "./parts";
 import { photoRoutes } from "./photos/routes";
 import { authenticateOperator, authenticateShop } from "./shops/authenticate";
@@ -16,23 +16,26 @@ import { authenticateConsumer } from "./sign-in/authenticate";
 import { signInRoutes } from "./sign-in/routes";
 import { translationRoutes } from "./translation/routes";
 
-z.config(z.locales.en());
-
-const FEATURES = [signInRoutes, accountRoutes, caseRoutes, photoRoutes, shopRoutes, translationRoutes];
+const FEATURES = [openRoutes, signInRoutes, accountRoutes, caseRoutes, photoRoutes, shopRoutes, translationRoutes];
+const WITH_ETAGS = new Set([caseRoutes, shopRoutes]);
 
 /** Builds the server from its parts. Listening and background work are the caller's. */
 export async function buildServer(parts: Parts): Promise<Api> {
-  const server: Api = fastify({ logger: { stream: parts.log }, trustProxy: parts.rules.trustProxy });
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
-  server.setErrorHandler(answerError);
-  server.setNotFoundHandler(() => Promise.reject(notFound()));
-  server.addHook("onRequest", async (_request, reply) => void reply.header(SERVER_MARK_HEADER, "1"));
-  guardRoutes(server, {
+  const { requestsPerMinute, publicUrl, webRoot } = parts.rules;
+  const server = baseServer(parts);
+  const authenticators: Authenticators = {
     consumer: (token) => authenticateConsumer(parts, token),
     shop: (token) => authenticateShop(parts, token),
     operator: (token) => authenticateOperator(parts, token),
-  });
-  for (const routes of FEATURES) await server.register(async (api) => routes(api, parts));
+  };
+  guardRoutes(server, authenticators, await requestCounter(server, requestsPerMinute));
+  await describeRoutes(server, publicUrl);
+  for (const routes of FEATURES) {
+    await server.register(async (api) => {
+      if (WITH_ETAGS.has(routes)) await api.register(etag);
+      await routes(api, parts);
+    });
+  }
+  if (webRoot) await server.register((scope) => serveWebApp(scope, webRoot, publicUrl));
   return server;
 }

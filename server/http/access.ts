@@ -1,7 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { UserRow } from "../db/schema/users";
 import { Refusal } from "./refusal";
 
-export type Consumer = { kind: "consumer"; id: string; email: string; sessionId: string };
+export type Consumer = UserRow & { kind: "consumer"; sessionId: string };
 export type ShopCaller = { kind: "shop"; id: string };
 /** Either side of a case. `id` is the user's or the shop's. */
 export type Party = Consumer | ShopCaller;
@@ -28,14 +29,19 @@ export function unauthenticated(): Refusal {
   return new Refusal("unauthenticated", "The bearer token is missing, expired or not valid here.");
 }
 
-export function guardRoutes(server: FastifyInstance, authenticators: Authenticators): void {
+/** Names each request's caller, counts the request against that caller or else its address, and then lets it in or not. */
+export function guardRoutes(
+  server: FastifyInstance,
+  authenticators: Authenticators,
+  countRequest: (request: FastifyRequest) => Promise<void>,
+): void {
   server.decorateRequest("caller", null);
   server.addHook("onRequest", async (request) => {
-    const { access } = request.routeOptions.config;
-    if (access === "open" || request.is404) return;
+    const { access, rateLimit } = request.routeOptions.config;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-    request.caller = access && token ? await authenticators[access](token) : null;
-    if (!request.caller) throw unauthenticated();
+    if (token && access && access !== "open") request.caller = await authenticators[access](token);
+    if (rateLimit !== false) await countRequest(request);
+    if (!request.caller && access !== "open" && !request.is404) throw unauthenticated();
   });
 }
 

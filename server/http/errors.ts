@@ -1,6 +1,9 @@
 import { INPUT_FAULTS } from "@complaint-tracker/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { invalidField, notFound, Refusal } from "./refusal";
+import { ANSWER_HEADERS } from "./headers";
+import { REQUEST_LIMITS } from "./limits";
+import { isOutage } from "./outage";
+import { invalidField, notFound, Refusal, unavailable } from "./refusal";
 
 function refusalOfInput(error: FastifyError): Refusal {
   if (error.validationContext === "params") return notFound();
@@ -10,20 +13,25 @@ function refusalOfInput(error: FastifyError): Refusal {
   return reason ? invalidField(field, reason) : new Refusal("invalid_input", `${field}: ${message}.`, { field });
 }
 
-function refusalOf(error: FastifyError): Refusal {
+function refusalOf(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) return refusalOfInput(error);
-  if (error.statusCode === 413) return new Refusal("too_large", "The request is too large.");
+  if (error.statusCode === 413) return new Refusal("too_large", `The body is over ${REQUEST_LIMITS.jsonBytes} bytes.`);
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal("invalid_input", "The body must be valid JSON, sent as application/json.", { field: "body" });
   }
+  if (isOutage(error)) return unavailable(error);
   return new Refusal("internal_error", "The server failed.", {}, { cause: error });
 }
 
 /** The one error handler: every failure leaves as a problem document. */
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function answerError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const { problem, cause } = refusalOf(error);
-  if (problem.status >= 500) request.log.error({ err: cause }, problem.code);
+  if (problem.status >= 500) request.log.error({ err: cause, req: request }, problem.code);
   if (problem.retryAfterSeconds !== undefined) reply.header("retry-after", problem.retryAfterSeconds);
-  void reply.status(problem.status).type("application/problem+json").send(JSON.stringify(problem));
+  void reply
+    .status(problem.status)
+    .headers(ANSWER_HEADERS)
+    .type("application/problem+json")
+    .send(JSON.stringify(problem));
 }

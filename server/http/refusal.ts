@@ -40,3 +40,8 @@ export function notFound(): Refusal {
 export function idConflict(): Refusal {
   return new Refusal("id_conflict", "That id is already in use.", { field: "id" });
 }
+
+/** For a failure of the database, the storage or the disk, which is worth trying again. */
+export function unavailable(cause: unknown): Refusal {
+  return new Refusal("unavailable", "The server cannot do this just now. Try again.", {}, { cause });
+}
