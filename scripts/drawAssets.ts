@@ -7,11 +7,11 @@ import { colors } from "../app/constants/design";
 function mark(paper: string, ground: string): string {
   return `
     <path fill="${paper}" d="M22 6h42a10 10 0 0 1 10 10v76l-10.33-7-10.33 7L43 85l-10.33 7-10.34-7L12 92V16A10 10 0 0 1 22 6z"/>
-    <path stroke="${ground}" stroke-width="6" stroke-linecap="round" d="M27 26h32M27 41h18M27 56h8"/>
+    <path stroke="${ground}" stroke-width="6" stroke-linecap="round" d="M27 26h32M27 41h22M27 56h10"/>
     <path fill="${colors.accent}" stroke="${ground}" stroke-width="9" stroke-linejoin="round" paint-order="stroke"
-      d="M71 42a21 21 0 0 1 21 21v21H71a21 21 0 0 1 0-42z"/>
+      d="M71 50a21 21 0 0 1 21 21v21H71a21 21 0 0 1 0-42z"/>
     <path fill="none" stroke="${colors.card}" stroke-width="5.5" stroke-linecap="round" stroke-linejoin="round"
-      d="M62 63.5l6.5 6.5 12-13"/>`;
+      d="M62 71.5l6.5 6.5 12-13"/>`;
 }
 
 type Picture = { pixels: number; share: number; paper: string; ground: string; cornerRadius?: number };

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, space } from "@/constants/design";
@@ -41,7 +41,7 @@ export function Column({ style, ...rest }: ViewProps): ReactElement {
 }
 
 /** A column whose first card reaches up into the navy of the header. */
-export function OverlappingColumn({ style, ...rest }: ViewProps): ReactElement {
+function OverlappingColumn({ style, ...rest }: ViewProps): ReactElement {
   return (
     <View>
       <View style={styles.navy} />
@@ -50,7 +50,7 @@ export function OverlappingColumn({ style, ...rest }: ViewProps): ReactElement {
   );
 }
 
-type ScrollProps = ScrollViewProps & { overlap?: boolean };
+type ScrollProps = ScrollViewProps & { overlap?: boolean; ref?: Ref<ScrollView> };
 
 export function PageScroll({ overlap, children, ...rest }: ScrollProps): ReactElement {
   const Content = overlap ? OverlappingColumn : Column;

@@ -1,0 +1,41 @@
+import type { Attachment, CaseHistory, Message, StatusEvent } from "@complaint-tracker/contract";
+
+export type TimelineEntry = { id: string; at: string } & (
+  | { kind: "filed"; current: boolean }
+  | { kind: "status"; event: StatusEvent; current: boolean }
+  | { kind: "message"; message: Message; photos: Attachment[] }
+);
+
+/** The filing, then messages and status changes together, oldest first. */
+export function timelineOf({ id, createdAt, messages, statusEvents, attachments }: CaseHistory): TimelineEntry[] {
+  const photosById = new Map(attachments.map((photo) => [photo.id, photo]));
+  const entries: TimelineEntry[] = [
+    ...messages.map((message) => ({
+      kind: "message" as const,
+      id: message.id,
+      at: message.createdAt,
+      message,
+      photos: message.attachmentIds.flatMap((photoId) => photosById.get(photoId) ?? []),
+    })),
+    ...statusEvents.map((event) => ({
+      kind: "status" as const,
+      id: event.id,
+      at: event.at,
+      event,
+      current: event === statusEvents.at(-1),
+    })),
+  ];
+  entries.sort((one, other) => Date.parse(one.at) - Date.parse(other.at));
+  return [{ kind: "filed", id: `filed-${id}`, at: createdAt, current: statusEvents.length === 0 }, ...entries];
+}
+
+/** The time of the shop's newest message or status change, unless the user has read it. */
+export function newestUnreadAt({ messages, statusEvents, lastReadAt }: CaseHistory): string | undefined {
+  return messages
+    .filter(({ author }) => author === "shop")
+    .map(({ createdAt }) => createdAt)
+    .concat(statusEvents.map(({ at }) => at))
+    .filter((at) => at > (lastReadAt ?? ""))
+    .sort()
+    .at(-1);
+}
