@@ -1,0 +1,144 @@
+import type { Attachment } from "@complaint-tracker/contract";
+import { RequestFailure } from "../api/failure";
+import { compressedFile, withPhoto, type Outgoing, type OutgoingPhoto } from "./outgoing";
+import type { OutboxParts } from "./parts";
+import { discardFiles } from "./photoCleanup";
+import { PhotoFailure } from "./photoFiles";
+import type { Records } from "./records";
+import { unlessStalled } from "./stall";
+import { findItem, setEntry, type OutboxStore } from "./state";
+
+const UPLOADS_SIDE_BY_SIDE = 2;
+
+export type Attempt = {
+  /** Aborts whatever the attempt is doing. */
+  signal: AbortSignal;
+  earlierStalls: number;
+  /** Called when bytes leave, with whether a whole photo has just arrived. */
+  onHeadway: (photoArrived: boolean) => void;
+};
+
+/** One try at the next step of an item: filing its case, or uploading its photos and posting its message. */
+export type Deliver = (item: Outgoing, attempt: Attempt) => Promise<void>;
+
+export function createDelivery(parts: OutboxParts, store: OutboxStore, records: Records): Deliver {
+  const { clock, files, transport } = parts;
+
+  function whenCompressed(itemId: string, photoId: string, signal: AbortSignal): Promise<OutgoingPhoto> {
+    return new Promise((resolve, reject) => {
+      const check = (): void => {
+        const photo = findItem(store.getState(), itemId)?.photos.find(({ id }) => id === photoId);
+        if (photo && !photo.compressed && !photo.fault && !signal.aborted) return;
+        unsubscribe();
+        signal.removeEventListener("abort", check);
+        if (photo && !signal.aborted) resolve(photo);
+        else reject(new Error("The photo is no longer to be sent."));
+      };
+      const unsubscribe = store.subscribe(check);
+      signal.addEventListener("abort", check);
+      check();
+    });
+  }
+
+  async function upload(
+    { id: itemId, caseId }: Outgoing,
+    photoId: string,
+    attempt: Attempt,
+    onShare: (share: number) => void,
+  ): Promise<Attachment> {
+    const change = (fields: Partial<OutgoingPhoto>): Promise<boolean> =>
+      records.update(itemId, (item) => withPhoto(item, photoId, fields));
+    const { fault } = await whenCompressed(itemId, photoId, attempt.signal);
+    if (fault) throw new PhotoFailure(fault);
+    // To the uploader a missing file looks like a network error, which would be retried for ever.
+    const size = await files.sizeOf(compressedFile(photoId));
+    if (!size) {
+      await change({ fault: "missing" });
+      throw new PhotoFailure("missing");
+    }
+    const file = await files.formPart(compressedFile(photoId));
+    try {
+      const uploaded = await unlessStalled({ clock, ...attempt }, (signal, moved) =>
+        transport.upload({ caseId, id: photoId, file }, signal, (bytesSent) => {
+          moved(bytesSent);
+          if (bytesSent > 0 && !signal.aborted) onShare(Math.min(1, bytesSent / size));
+        }),
+      );
+      await change({ uploaded });
+      attempt.onHeadway(true);
+      return uploaded;
+    } catch (error) {
+      if (error instanceof RequestFailure && error.status === 413) await change({ fault: "too_large" });
+      if (error instanceof RequestFailure && error.status === 415) await change({ fault: "unreadable" });
+      throw error;
+    }
+  }
+
+  /** Each photo goes as soon as it is compressed. After a failure none is begun, but the one under way may finish. */
+  async function uploadAll(item: Outgoing, attempt: Attempt): Promise<Attachment[]> {
+    const attachments = item.photos.map(({ uploaded }) => uploaded);
+    const shares = attachments.map((uploaded): number => (uploaded ? 1 : 0));
+    const waiting = [...item.photos.entries()].filter(([, { uploaded }]) => !uploaded);
+    const failures: unknown[] = [];
+
+    function showProgress(): void {
+      const share = shares.reduce((sum, one) => sum + one, 0) / shares.length;
+      if (findItem(store.getState(), item.id)) setEntry(store, "progress", item.id, Math.floor(share * 100) / 100);
+    }
+
+    async function uploadInRow(): Promise<void> {
+      for (let next = waiting.shift(); next && failures.length === 0; next = waiting.shift()) {
+        const [index, { id }] = next;
+        const onShare = (share: number): void => {
+          shares[index] = share;
+          showProgress();
+          attempt.onHeadway(false);
+        };
+        attachments[index] = await upload(item, id, attempt, onShare);
+        onShare(1);
+      }
+    }
+
+    if (shares.length > 0) showProgress();
+    const rows = Array.from({ length: UPLOADS_SIDE_BY_SIDE }, uploadInRow);
+    await Promise.all(rows.map((row) => row.catch((error: unknown) => failures.push(error))));
+    if (failures.length > 0) throw failures[0];
+    return attachments.filter((attachment) => attachment !== null);
+  }
+
+  async function fileCase(item: Outgoing, shopId: string, attempt: Attempt): Promise<void> {
+    const { id, caseId, text, product, purchaseDate } = item;
+    const filed = await unlessStalled({ clock, ...attempt }, (signal) =>
+      transport.fileCase({ id: caseId, shopId, description: text, product, purchaseDate }, signal),
+    );
+    await records.settle(id, { filed }, (rest) =>
+      rest.photos.length > 0 ? { ...rest, shopId: null, text: "", product: "", purchaseDate: null } : null,
+    );
+  }
+
+  async function postReply(item: Outgoing, attempt: Attempt): Promise<void> {
+    const { id, caseId, text } = item;
+    const staged = await uploadAll(item, attempt);
+    const attachmentIds = staged.map((attachment) => attachment.id);
+    // The last moment at which Remove, in any tab, keeps the reply from the shop.
+    if (staged.length > 0) await records.refresh(id);
+    try {
+      const message = await unlessStalled({ clock, ...attempt }, (signal) =>
+        transport.reply(caseId, { id, body: text, attachmentIds }, signal),
+      );
+      const attachments = staged.map((attachment) => ({ ...attachment, messageId: id }));
+      await records.settle(id, { message, attachments }, () => null);
+      await discardFiles(files, store, attachmentIds);
+    } catch (error) {
+      const swept = error instanceof RequestFailure ? error.problem?.attachmentIds : undefined;
+      if (swept) await records.update(id, (rest) => swept.reduce(notUploaded, rest));
+      throw error;
+    }
+  }
+
+  return (item, attempt) => (item.shopId ? fileCase(item, item.shopId, attempt) : postReply(item, attempt));
+}
+
+function notUploaded(item: Outgoing, photoId: string): Outgoing {
+  return withPhoto(item, photoId, { uploaded: null });
+}
