@@ -3,6 +3,10 @@ import { findChromium, QUIET_FLAGS } from "./scripts/chromium";
 
 export default defineConfig({
   testDir: "e2e",
+  projects: [
+    { name: "app", testIgnore: "**/package/**" },
+    { name: "package", testDir: "e2e/package" },
+  ],
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 90_000,

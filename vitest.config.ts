@@ -4,7 +4,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("app", import.meta.url)) } },
   test: {
-    include: ["{contract,server,stand-in,examples}/tests/**/*.test.ts", "app/tests/simulation/*.test.ts"],
+    include: ["{contract,server,stand-in,examples,scripts}/tests/**/*.test.ts", "app/tests/simulation/*.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -16,16 +16,18 @@ export type S3Access = {
 
 const INSTALLED_FOLDER = fileURLToPath(new URL("../../.cache/seaweedfs/bin", import.meta.url));
 const HOW_TO_INSTALL = "Install SeaweedFS: micromamba create -y -p .cache/seaweedfs -c conda-forge seaweedfs";
-const PROBE_MS = 2000;
+const PROBE_MS = 30_000;
 
-/** Makes the bucket if it is missing, then writes to it: the port answers well before a volume takes writes. */
+/** Makes the bucket if it is missing, and writes to it twice: after a first write, the master warms up for 15 seconds. */
 async function probeBucket({ endpoint, bucket, ...keys }: S3Access): Promise<void> {
   const client = new AwsClient({ ...keys, service: "s3", retries: 0 });
-  const call = (method: string, path: string, body?: Uint8Array): Promise<Response> =>
+  const call = (method: string, path: string, body?: string): Promise<Response> =>
     client.fetch(`${endpoint}/${bucket}${path}`, { method, body, signal: AbortSignal.timeout(PROBE_MS) });
   if (!(await call("HEAD", "")).ok) await call("PUT", "");
-  const written = await call("PUT", "/probe", new Uint8Array(4096));
-  if (!written.ok) throw new Error(`A write answered ${written.status}.`);
+  for (const body of ["first", "second"]) {
+    const written = await call("PUT", "/probe", body);
+    if (!written.ok) throw new Error(`A write answered ${written.status}.`);
+  }
   await call("DELETE", "/probe");
 }
 

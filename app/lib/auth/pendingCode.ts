@@ -1,4 +1,4 @@
-import { CODE_LIMITS } from "@complaint-tracker/contract";
+import type { CodeSent } from "@complaint-tracker/contract";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { recordsIn, type KeyValue } from "../storage/keyValue";
 
@@ -22,12 +22,8 @@ export function secondsLeft({ since, seconds }: Wait, now: number): number {
   return now < since ? 0 : Math.max(0, Math.ceil(seconds - (now - since) / 1000));
 }
 
-export function newPendingCode(
-  address: string,
-  now: number,
-  resendInSeconds: number,
-  expiresInSeconds: number = CODE_LIMITS.validSeconds,
-): PendingCode {
+export function newPendingCode(address: string, { expiresInSeconds, resendInSeconds }: CodeSent): PendingCode {
+  const now = Date.now();
   return {
     address,
     valid: { since: now, seconds: expiresInSeconds },

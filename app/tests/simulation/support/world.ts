@@ -1,0 +1,69 @@
+import { freshEmail } from "@complaint-tracker/stand-in/tests/apiDriver";
+import { picked, virtualDevice } from "./device";
+import { virtualNetwork } from "./network";
+import { seededRandom, virtualClock } from "./virtualClock";
+
+/** A new user with one case, signed in on a device whose app is running. */
+export async function newWorld(backend, seed = 1) {
+  const random = seededRandom(seed);
+  const clock = virtualClock();
+  const network = virtualNetwork(clock, backend);
+  const device = virtualDevice({ clock, network, backend, random });
+  const address = freshEmail();
+  const caseId = await backend.fileCase(address);
+
+  const world = {
+    random,
+    clock,
+    network,
+    device,
+    address,
+    caseId,
+    app: device.launch(),
+
+    async signIn(email = address) {
+      await clock.finish(world.app.session.begin(email, await backend.signIn(email)));
+      await clock.until(() => world.app.state().loaded);
+    },
+
+    async openTab() {
+      const app = device.launch();
+      await clock.until(() => app.state()?.loaded);
+      return app;
+    },
+
+    async relaunch() {
+      world.app.kill();
+      world.app = await world.openTab();
+    },
+
+    async send(text, photos = [], { target = { caseId }, app = world.app } = {}) {
+      app.outbox.drafts.write(target, { text });
+      if (photos.length > 0) await clock.finish(app.outbox.intake.add(target, picked(...photos)));
+      return clock.finish(app.outbox.drafts.send(target));
+    },
+
+    /** Makes requests of one kind, or of every kind, fail so many times. */
+    fail(fault, kind?, times = Infinity) {
+      network.faultFor = (request) => ((kind ?? request.kind) === request.kind && times-- > 0 ? fault : undefined);
+    },
+
+    reconnect() {
+      world.fail(undefined);
+      device.apps.forEach((app) => app.outbox.resume("reconnected"));
+    },
+
+    states: () => world.app.unsent().map(({ state }) => state),
+    untilFailed: () => clock.until(() => world.states().includes("failed")),
+
+    async untilSent() {
+      await clock.until(() => device.stored().every(({ queuedAt }) => queuedAt === null));
+      await clock.pass(100);
+    },
+
+    received: (id = caseId) => backend.received(id),
+  };
+  await clock.finish(world.app.restored);
+  await world.signIn();
+  return world;
+}
