@@ -12,6 +12,7 @@ export const sendingTexts = bothLanguages(
     photoCount_other: "{{count}} photos",
     newCase: "New case",
     unfiledReply: "Reply",
+    draftLabel: "Draft",
     state: {
       preparing: "Preparing the photos …",
       sending: "Sending …",
@@ -55,6 +56,7 @@ export const sendingTexts = bothLanguages(
     photoCount_other: "{{count}} bilder",
     newCase: "Ny sak",
     unfiledReply: "Svar",
+    draftLabel: "Utkast",
     state: {
       preparing: "Klargjør bildene …",
       sending: "Sender …",

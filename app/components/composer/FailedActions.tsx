@@ -7,20 +7,23 @@ import { space } from "@/constants/design";
 import { useUnsentActions } from "@/hooks/useUnsent";
 import type { Unsent } from "@/lib/outbox/views";
 import { CopyButton } from "./CopyButton";
+import { wasSubmitted } from "./sendingWords";
 
-export function FailedActions({ unsent: { id, text, photos, reason } }: { unsent: Unsent }): ReactElement {
+export function FailedActions({ unsent }: { unsent: Unsent }): ReactElement {
   const { t } = useTranslation();
+  const { id, text, photos, reason } = unsent;
   const { retry, remove, sendWithoutFailedPhotos } = useUnsentActions();
   const [removing, setRemoving] = useState(false);
+  const retriable = wasSubmitted(unsent) && reason !== "not_found";
   const unusable = photos.filter(({ fault }) => fault).length;
   const somethingLeft = text !== "" || unusable < photos.length;
 
   return (
     <View style={styles.actions}>
-      {reason !== "not_found" && (
+      {retriable && (
         <Button kind="link" small icon="refresh-outline" label={t("common.retry")} onPress={() => void retry(id)} />
       )}
-      {unusable > 0 && somethingLeft && (
+      {retriable && unusable > 0 && somethingLeft && (
         <Button
           kind="link"
           small

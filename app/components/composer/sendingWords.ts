@@ -27,3 +27,8 @@ export function stateText(t: TFunction, { state, reason, photos }: Unsent): stri
 export function textFault(t: TFunction, fault: string | undefined, limit: number): string | undefined {
   return fault === "too_long" || fault === "control_character" ? t(`sending.draft.${fault}`, { limit }) : undefined;
 }
+
+/** False for a draft that is shown because it has nowhere to go: Send was never tapped, so it has no time. */
+export function wasSubmitted({ createdAt }: Unsent): boolean {
+  return Date.parse(createdAt) > 0;
+}

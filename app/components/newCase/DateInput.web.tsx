@@ -1,0 +1,38 @@
+import type { CSSProperties, ReactElement, SyntheticEvent } from "react";
+import { StyleSheet } from "react-native";
+import { fieldStyles } from "@/components/common/TextField";
+import type { DateInputProps } from "./dateInputProps";
+import { dayOf } from "./localDay";
+
+export function DateInput({ label, value, errorId, onChange }: DateInputProps): ReactElement {
+  const { paddingHorizontal, paddingVertical, ...box } = StyleSheet.flatten([
+    fieldStyles.box,
+    !!errorId && fieldStyles.invalid,
+  ]);
+  // A half-typed date reads as empty and fires no change, so it would be dropped without a word.
+  const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void =>
+    onChange(input.validity.badInput ? "incomplete" : input.value || null);
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      aria-invalid={!!errorId}
+      aria-describedby={errorId}
+      max={dayOf(new Date())}
+      defaultValue={value ?? ""}
+      onChange={report}
+      onBlur={report}
+      style={
+        {
+          ...box,
+          paddingInline: paddingHorizontal,
+          paddingBlock: paddingVertical,
+          borderStyle: "solid",
+          boxSizing: "border-box",
+          width: "100%",
+          appearance: "none",
+        } as CSSProperties
+      }
+    />
+  );
+}

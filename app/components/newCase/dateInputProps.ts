@@ -1,0 +1,8 @@
+/** A date as `YYYY-MM-DD`, or null for none. A browser also gives what is half typed, which is no date. */
+export type DateInputProps = {
+  label: string;
+  value: string | null;
+  /** The id of the message that says what is wrong with the value. */
+  errorId?: string;
+  onChange: (date: string | null) => void;
+};
