@@ -5,6 +5,8 @@ export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("app", import.meta.url)) } },
   test: {
     include: ["{contract,server,stand-in,examples,scripts}/tests/**/*.test.ts", "app/tests/simulation/*.test.ts"],
+    // Two processes can share only PostgreSQL and S3, which `npm run test:services` starts.
+    exclude: process.env.TEST_DATABASE_URL ? [] : ["server/tests/instances"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

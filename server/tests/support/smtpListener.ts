@@ -11,12 +11,15 @@ export const codeIn = (mail) => /\b\d{6}\b/.exec(mail.subject)?.[0];
 export async function startSmtpListener() {
   const mails = [];
   const taken = new Set();
+  const refused = new Set();
   const arrivals = new EventEmitter().setMaxListeners(0);
   const server = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ["STARTTLS"],
     closeTimeout: 1,
+    onRcptTo: ({ address }, _session, done) =>
+      done(refused.has(address) ? new Error(`No such user: ${address}`) : null),
     onData: (stream, { envelope }, done) =>
       simpleParser(stream).then(({ subject, text, html }) => {
         mails.push({ to: canonicalEmail(envelope.rcptTo[0].address), subject, text, html });
@@ -43,6 +46,8 @@ export async function startSmtpListener() {
   return {
     url: `smtp://127.0.0.1:${server.server.address().port}`,
     mails,
+    /** Mail to an address in this set is refused. */
+    refused,
     nextMail,
     codeFor: async (address) => codeIn(await nextMail(address, codeIn)),
     close: () => new Promise((resolve) => server.close(resolve)),
