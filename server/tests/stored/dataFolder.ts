@@ -11,7 +11,13 @@ export const FIXTURES = fileURLToPath(new URL("fixtures", import.meta.url));
 export async function serveDataFolder(DATA_DIR, time, more = {}) {
   const env = { ...settingsWith("smtp://127.0.0.1"), OPERATOR_TOKEN: "", DATA_DIR };
   const { db, storage, rules, close } = await openParts(readSettings(env, false));
-  const standIn = await startStandIn({ db, storage, rules: { ...rules, webRoot: undefined }, now: () => new Date(time), ...more });
+  const standIn = await startStandIn({
+    db,
+    storage,
+    rules: { ...rules, webRoot: undefined },
+    now: () => new Date(time),
+    ...more,
+  });
   return {
     ...standIn,
     ...driveApi(standIn.url, { operatorToken: rules.operatorToken }),

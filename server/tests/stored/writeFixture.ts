@@ -1,10 +1,11 @@
 /** Writes this version's data folder as a fixture, with calls whose answers later versions must repeat. */
 import { execFileSync } from "node:child_process";
 import { createHash, randomUUID } from "node:crypto";
-import { rmSync, writeFileSync } from "node:fs";
+import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants } from "node:zlib";
 import { succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
+import { sql } from "drizzle-orm";
 import manifest from "../../../package.json";
 import { quarteredPhoto } from "../support/images";
 import { replyWithPhoto } from "../support/journey";
@@ -43,7 +44,14 @@ for (const [token, method, path, body] of [
   const kept = Buffer.isBuffer(answer) ? { sha256: createHash("sha256").update(answer).digest("hex") } : { answer };
   calls.push({ token, method, path, body, ...kept });
 }
+// Most of the folder's bulk is log that a checkpoint has made needless. This leaves it in a spare segment, to drop.
+await server.parts.db.execute(sql`select pg_switch_wal()`);
 await server.close();
+const log = join(folder, "database/pg_wal");
+const [, ...spares] = readdirSync(log)
+  .filter((name) => /^[0-9A-F]{24}$/.test(name))
+  .sort();
+for (const spare of spares) rmSync(join(log, spare));
 
 const name = join(FIXTURES, manifest.version);
 const unfinished = { caseId: id, stagedId: staged.id, codeSentTo: "ola@example.com", accessToken, refreshToken };
