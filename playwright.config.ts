@@ -1,11 +1,15 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium, QUIET_FLAGS } from "./scripts/chromium";
 
+const SCREENSHOTS = { name: "screenshots", testMatch: "screenshots/tour.ts" };
+
 export default defineConfig({
   testDir: "e2e",
   projects: [
     { name: "app", testIgnore: "**/package/**" },
     { name: "package", testDir: "e2e/package" },
+    { ...SCREENSHOTS, use: { deviceScaleFactor: 2 } },
+    { ...SCREENSHOTS, use: { deviceScaleFactor: 2, locale: "nb-NO" }, grepInvert: /README/ },
   ],
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
