@@ -23,16 +23,18 @@ export const test = base.extend({
   smtp: [({}, provide) => lend(startSmtpListener(), provide), { scope: "worker" }],
   libreTranslate: [({}, provide) => lend(startLibreTranslateDouble(), provide), { scope: "worker" }],
 
+  serveArgs: [[], { scope: "worker", option: true }],
+
   /** The built server. E2E_WEB_ROOT names a web build to serve in place of its own. */
   server: [
-    ({ smtp, libreTranslate }, provide) => {
+    ({ smtp, libreTranslate, serveArgs }, provide) => {
       const webRoot = process.env.E2E_WEB_ROOT;
       const env = {
         ...settingsWith(smtp.url),
         TRANSLATE_URL: libreTranslate.url,
         WEB_ROOT: webRoot && resolve(webRoot),
       };
-      return lend(startServerProcess({ env }), provide);
+      return lend(startServerProcess({ env, args: serveArgs }), provide);
     },
     { scope: "worker", timeout: 120_000 },
   ],
