@@ -14,8 +14,8 @@ export type Attempt = {
   /** Aborts whatever the attempt is doing. */
   signal: AbortSignal;
   earlierStalls: number;
-  /** Called when bytes leave, with whether a whole photo has just arrived. */
-  onHeadway: (photoArrived: boolean) => void;
+  /** Called when bytes leave, and with a photo's id when all of it has arrived. */
+  onHeadway: (arrivedPhotoId?: string) => void;
 };
 
 /** One try at the next step of an item: filing its case, or uploading its photos and posting its message. */
@@ -65,7 +65,7 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
         }),
       );
       await change({ uploaded });
-      attempt.onHeadway(true);
+      attempt.onHeadway(photoId);
       return uploaded;
     } catch (error) {
       if (error instanceof RequestFailure && error.status === 413) await change({ fault: "too_large" });
@@ -92,7 +92,7 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
         const onShare = (share: number): void => {
           shares[index] = share;
           showProgress();
-          attempt.onHeadway(false);
+          attempt.onHeadway();
         };
         attachments[index] = await upload(item, id, attempt, onShare);
         onShare(1);
@@ -127,8 +127,8 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
         transport.reply(caseId, { id, body: text, attachmentIds }, signal),
       );
       const attachments = staged.map((attachment) => ({ ...attachment, messageId: id }));
-      await records.settle(id, { message, attachments }, () => null);
-      await discardFiles(files, store, attachmentIds);
+      if (await records.settle(id, { message, attachments }, () => null))
+        await discardFiles(files, store, attachmentIds);
     } catch (error) {
       const swept = error instanceof RequestFailure ? error.problem?.attachmentIds : undefined;
       if (swept) await records.update(id, (rest) => swept.reduce(notUploaded, rest));

@@ -26,6 +26,11 @@ function isBlank({ text, product, purchaseDate, photos }: Outgoing): boolean {
   return !text && !product && !purchaseDate && photos.length === 0;
 }
 
+/** What was typed on while a Send was being stored begins the next draft. */
+function typedBeyond(sent: string, text = ""): Partial<DraftFields> | undefined {
+  return text.startsWith(sent) ? { text: text.slice(sent.length).trimStart() } : undefined;
+}
+
 /** The draft's text as the server will store it, or why the server would refuse it. */
 function checked({ id, shopId, text, product, purchaseDate, photos }: Outgoing): string | { fault: InputFault } {
   const { data, error } = shopId
@@ -42,17 +47,21 @@ export function createDrafts({ clock, files, newId, tabs }: OutboxParts, store: 
   }
 
   const edit: Drafts["edit"] = (target, change) =>
-    records.inTurn(async ({ read, save }) => {
+    records.inTurn(async ({ discover, read, save }) => {
       const key = draftKey(target);
+      if (!findDraft(store.getState().drafts, target)) await discover();
       const known = findDraft(store.getState().drafts, target);
       const stored = known && (await read(known.id));
       // Another tab may have sent this draft since. What is typed here then starts a new one.
       const draft = stored?.queuedAt === null ? stored : blankDraft(target);
       const typed = store.getState().typed[key];
-      const next = change({ ...draft, ...typed });
+      const shown = { ...draft, ...typed };
+      const next = change(shown);
       if (!isBlank(next)) await save(next.id, next);
       else if (draft === stored) await save(draft.id, null);
-      if (next.queuedAt !== null || store.getState().typed[key] === typed) setEntry(store, "typed", key, undefined);
+      const typedNow = store.getState().typed[key];
+      if (typedNow === typed) setEntry(store, "typed", key, undefined);
+      else if (next.queuedAt !== null) setEntry(store, "typed", key, typedBeyond(shown.text, typedNow?.text));
       setEntry(store, "unsaved", key, undefined);
     });
 

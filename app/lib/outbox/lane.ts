@@ -1,6 +1,6 @@
 import { backoffMs } from "./backoff";
 import type { Deliver } from "./delivery";
-import type { Outgoing } from "./outgoing";
+import { firstInLine, type Outgoing } from "./outgoing";
 import type { OutboxParts } from "./parts";
 import type { Records } from "./records";
 import { setbackOf } from "./setbacks";
@@ -20,6 +20,8 @@ export class Lane {
   private failures = 0;
   private busyAnswers = 0;
   private stalls = 0;
+  /** A photo earns a new set of retries once, or a server that keeps losing it would be sent it for ever. */
+  private readonly arrivedPhotoIds = new Set<string>();
   /** Aborts one try, or the wait after it. */
   private round = new AbortController();
   private waiting = false;
@@ -55,9 +57,11 @@ export class Lane {
     if (cut || this.waiting) this.round.abort();
   }
 
-  /** Lets go of an item that has been removed, or sent by another tab. */
+  /** Lets go of an item that has been removed, sent or refused, in any tab. */
   checkItem(): void {
-    if (this.itemId && !findItem(this.using.store.getState(), this.itemId)) this.round.abort();
+    if (!this.itemId || findItem(this.using.store.getState(), this.itemId)?.refusal === null) return;
+    this.itemId = undefined;
+    this.round.abort();
   }
 
   close(): void {
@@ -66,7 +70,7 @@ export class Lane {
   }
 
   private firstInLine(): Outgoing | undefined {
-    return this.using.store.getState().queue.find(({ caseId, refusal }) => caseId === this.caseId && !refusal);
+    return firstInLine(this.using.store.getState().queue, this.caseId);
   }
 
   private startAfresh(): void {
@@ -83,7 +87,7 @@ export class Lane {
     const { records, store, deliver, parts } = this.using;
     const id = this.firstInLine()?.id;
     // Another tab may have had the turn before, and sent it.
-    await records.refresh(id);
+    await records.refreshLine(id);
     const item = this.firstInLine();
     if (!item || item.id !== id || this.round.signal.aborted) return 0;
     if (id !== this.itemId) this.startAfresh();
@@ -95,9 +99,12 @@ export class Lane {
       await deliver(item, {
         signal: this.round.signal,
         earlierStalls: this.stalls,
-        onHeadway: (photoArrived) => {
+        onHeadway: (photoId) => {
           this.lastMovedAt = parts.clock.now();
-          if (photoArrived) this.startAfresh();
+          if (photoId && !this.arrivedPhotoIds.has(photoId)) {
+            this.arrivedPhotoIds.add(photoId);
+            this.startAfresh();
+          }
           this.show("sending");
         },
       });
@@ -112,7 +119,6 @@ export class Lane {
     const setback = setbackOf(error);
     if (setback.kind === "refused") {
       await records.update(item.id, (stored) => ({ ...stored, refusal: setback.reason }));
-      this.itemId = undefined;
       parts.onCaseInDoubt(this.caseId);
       return 0;
     }

@@ -3,7 +3,7 @@ import { createCompressor } from "./compression";
 import { createDelivery } from "./delivery";
 import { createDrafts, type Drafts } from "./drafts";
 import { Lane } from "./lane";
-import type { Outgoing, OutgoingPhoto } from "./outgoing";
+import { firstInLine, type Outgoing, type OutgoingPhoto } from "./outgoing";
 import type { OutboxParts } from "./parts";
 import { discardFiles, sweepOrphans } from "./photoCleanup";
 import { createPhotoIntake, type PhotoIntake } from "./photoIntake";
@@ -36,8 +36,9 @@ export function createOutbox(parts: OutboxParts): Outbox {
   const lanes = new Map<string, Lane>();
 
   function openLanes(): void {
-    for (const { caseId, refusal } of store.getState().queue) {
-      if (refusal || lanes.has(caseId)) continue;
+    const { queue } = store.getState();
+    for (const { caseId } of queue) {
+      if (lanes.has(caseId) || !firstInLine(queue, caseId)) continue;
       const lane = new Lane(caseId, { parts, store, records, deliver });
       lanes.set(caseId, lane);
       void lane.run(() => lanes.get(caseId) === lane && lanes.delete(caseId));

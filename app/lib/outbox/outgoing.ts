@@ -53,6 +53,16 @@ export function findDraft(drafts: Outgoing[], target: DraftTarget): Outgoing | u
   return drafts.find(({ caseId, shopId }) => draftKey(shopId ? { shopId } : { caseId }) === draftKey(target));
 }
 
+/** A refused item holds nothing up, unless it is the filing of the case that the rest are for. */
+export function holdsItsPlace({ refusal, shopId }: Outgoing): boolean {
+  return !refusal || shopId !== null;
+}
+
+export function firstInLine(queue: Outgoing[], caseId: string): Outgoing | undefined {
+  const first = queue.find((item) => item.caseId === caseId && holdsItsPlace(item));
+  return first?.refusal ? undefined : first;
+}
+
 export function withPhoto(item: Outgoing, photoId: string, change: Partial<OutgoingPhoto>): Outgoing {
   return { ...item, photos: item.photos.map((photo) => (photo.id === photoId ? { ...photo, ...change } : photo)) };
 }

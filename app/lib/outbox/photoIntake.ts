@@ -50,7 +50,7 @@ export function createPhotoIntake(
     tabs.inTurn("intake", async () => {
       const result: AddResult = { added: 0, overLimit: 0, failed: [] };
       // The room is judged from the stored draft, which another tab may have added to.
-      await records.refresh(findDraft(store.getState().drafts, target)?.id);
+      await records.refreshLine(findDraft(store.getState().drafts, target)?.id);
       for (const photo of picked) {
         await addOne(target, photo).then(
           (added) => result[added ? "added" : "overLimit"]++,

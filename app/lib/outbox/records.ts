@@ -8,6 +8,8 @@ type Change = (item: Outgoing) => Outgoing | null;
 
 type Turn = {
   read: (id: string) => Promise<Outgoing | null>;
+  /** Reads the drafts and every record not yet known, since a tab can close between storing one and telling of it. */
+  discover: () => Promise<void>;
   /** Null removes the record. */
   save: (id: string, item: Outgoing | null, arrival?: Arrival) => Promise<void>;
 };
@@ -22,10 +24,12 @@ export type Records = {
   load: () => Promise<"all" | "some" | "failed">;
   /** Reads one record again. If that fails, the store keeps what it had. */
   refresh: (id: string | undefined) => Promise<void>;
+  /** As `refresh`, and also finds whatever should go before that item. */
+  refreshLine: (id: string | undefined) => Promise<void>;
   /** Tells whether the change was stored. If not, it lasts in memory, so that a full disk does not stop sending. */
   update: (id: string, change: Change) => Promise<boolean>;
-  /** Hands on what the server has stored, and only then changes the item. */
-  settle: (id: string, arrival: Arrival, change: Change) => Promise<void>;
+  /** Hands on what the server has stored, and only then changes the item as `update` does. */
+  settle: (id: string, arrival: Arrival, change: Change) => Promise<boolean>;
   catchUp: (news: TabNews) => Promise<void>;
   /** Nothing is written while they are shut, since the address may be being erased. */
   setShut: (shut: boolean) => void;
@@ -61,7 +65,19 @@ export function createRecords({ address, storage, tabs, onArrival }: OutboxParts
     if (changed.length > 0) show(new Map(changed));
   }
 
+  /** Tells whether every read gave an answer. */
+  async function readEach(ids: string[]): Promise<boolean> {
+    const reads = await Promise.allSettled(ids.map(async (id) => [id, await stored.read(id)] as [string, Outgoing]));
+    const found = reads.flatMap((read) => (read.status === "fulfilled" ? [read.value] : []));
+    take(found);
+    return found.length === ids.length;
+  }
+
   const turn: Turn = {
+    async discover() {
+      const queued = new Set(store.getState().queue.map(({ id }) => id));
+      await readEach((await stored.ids().catch(() => [])).filter((id) => !queued.has(id)));
+    },
     async read(id) {
       take([[id, await stored.read(id)]]);
       return inMemory(id);
@@ -79,26 +95,22 @@ export function createRecords({ address, storage, tabs, onArrival }: OutboxParts
 
   async function load(): Promise<"all" | "some" | "failed"> {
     const ids = await stored.ids();
-    const reads = await Promise.allSettled(ids.map(async (id) => [id, await stored.read(id)] as [string, Outgoing]));
-    const found = reads.flatMap((read) => (read.status === "fulfilled" ? [read.value] : []));
-    const gone = [...lastSeen.keys()].filter((id) => !ids.includes(id));
-    take([...found, ...gone.map((id): [string, null] => [id, null])]);
-    if (found.length < ids.length) return "failed";
+    if (!(await readEach([...new Set([...ids, ...lastSeen.keys()])]))) return "failed";
     return ids.every((id) => lastSeen.get(id) === JSON.stringify(inMemory(id))) ? "all" : "some";
   }
 
-  async function update(id: string, change: Change): Promise<boolean> {
+  async function update(id: string, change: Change, arrival?: Arrival): Promise<boolean> {
     try {
       const item = await turn.read(id);
       // A record that is there but cannot be understood is left alone, and so are its files.
       if (!item) return !(await stored.ids()).includes(id);
-      await turn.save(id, change(item));
+      await turn.save(id, change(item), arrival);
       return true;
     } catch {
       const item = inMemory(id);
       const changed = item && change(item);
-      // Never a removal: the item would be back, and sent, at the next launch.
-      if (changed) show(new Map([[id, changed]]));
+      // The item is back at the next launch. Sending it then is harmless only if the server has it already.
+      if (changed || arrival) show(new Map([[id, changed]]));
       return false;
     }
   }
@@ -115,14 +127,15 @@ export function createRecords({ address, storage, tabs, onArrival }: OutboxParts
   return {
     inTurn,
     refresh,
+    async refreshLine(id) {
+      await inTurn(({ discover }) => discover());
+      await refresh(id);
+    },
     load: () => inTurn(load).catch(() => "failed"),
     update: (id, change) => inTurn(() => update(id, change)),
     async settle(id, arrival, change) {
       await handOn(arrival);
-      await inTurn(async ({ read, save }) => {
-        const item = await read(id);
-        if (item) await save(id, change(item), arrival);
-      });
+      return inTurn(() => update(id, change, arrival));
     },
     async catchUp({ id, arrival }) {
       await handOn(arrival);

@@ -1,4 +1,11 @@
-import { currentFile, type DraftFields, type Outgoing, type OutgoingPhoto, type RefusalReason } from "./outgoing";
+import {
+  currentFile,
+  holdsItsPlace,
+  type DraftFields,
+  type Outgoing,
+  type OutgoingPhoto,
+  type RefusalReason,
+} from "./outgoing";
 import type { PhotoFault } from "./photoFiles";
 import type { LaneStatus, OutboxState } from "./state";
 
@@ -61,11 +68,13 @@ const BEHIND: Record<LaneStatus, UnsentState> = {
 export function unsentSelector(): (state: OutboxState) => Unsent[] {
   const shown = new WeakMap<Outgoing, Unsent>();
   return ({ queue, lanes }) => {
-    const casesUnderWay = new Set<string>();
+    /** By case id: the state of the item that the others wait for. */
+    const ahead = new Map<string, LaneStatus>();
     return queue.map((item) => {
-      const lane = lanes[item.caseId] ?? "sending";
-      const state = item.refusal ? "failed" : casesUnderWay.has(item.caseId) ? BEHIND[lane] : lane;
-      if (!item.refusal) casesUnderWay.add(item.caseId);
+      const own = item.refusal ? "failed" : (lanes[item.caseId] ?? "sending");
+      const first = ahead.get(item.caseId);
+      const state = first && !item.refusal ? BEHIND[first] : own;
+      if (!first && holdsItsPlace(item)) ahead.set(item.caseId, own);
       const before = shown.get(item);
       const unsent = before?.state === state ? before : unsentOf(item, state);
       shown.set(item, unsent);

@@ -9,7 +9,7 @@ if (![total, firstSeed].every((number) => Number.isInteger(number) && number > 0
 const backend = await startBackend();
 const started = Date.now();
 const { tally, failures } = await runSchedules(backend, total, firstSeed);
-console.log({ schedules: total, ...tally, failed: failures.length, seconds: (Date.now() - started) / 1000 });
+console.log({ ...tally, failed: failures.length, seconds: (Date.now() - started) / 1000 });
 failures.forEach((failure) => console.error(failure));
 process.exitCode = failures.length > 0 ? 1 : 0;
 await backend.close();

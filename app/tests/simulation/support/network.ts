@@ -18,10 +18,12 @@ async function encoded(form) {
  * The link between a device and the backend, as an axios adapter on the virtual clock. `faultFor(request)` may give
  * - `offline`, `cut` (midway) or `lost_reply`, which drop the connection before, during and after the server's work;
  * - `hang` (at 5%) or `silence` (after the server's work), which never end;
+ * - `expired_token`, after which the request's access token is refused for good;
  * - a problem code, answered as our server would, or a status, answered as a proxy would.
  */
 export function virtualNetwork(clock, backend) {
   let linkFreeAt = 0;
+  const expiredTokens = new Set();
   const network = {
     latencyMs: 75,
     bytesPerMs: 250,
@@ -39,6 +41,8 @@ export function virtualNetwork(clock, backend) {
 
   async function answerTo(config, fault) {
     if (typeof fault === "number") return { status: fault, headers: {}, data: "<h1>Not our server</h1>" };
+    const token = config.headers.Authorization;
+    if (fault === "expired_token" && token) expiredTokens.add(token);
     if (fault in PROBLEM_STATUS) {
       const status = PROBLEM_STATUS[fault];
       const retryAfterSeconds = fault === "rate_limited" ? 45 : undefined;
@@ -52,7 +56,7 @@ export function virtualNetwork(clock, backend) {
       isForm ? await encoded(config.data) : config.data,
       {
         "content-type": isForm ? "multipart/form-data; boundary=part" : "application/json",
-        ...(config.headers.Authorization && { authorization: config.headers.Authorization }),
+        ...(token && { authorization: expiredTokens.has(token) ? "Bearer expired" : token }),
       },
     );
     return { status, headers, data: body };

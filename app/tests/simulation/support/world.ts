@@ -48,9 +48,10 @@ export async function newWorld(backend, seed = 1) {
       network.faultFor = (request) => ((kind ?? request.kind) === request.kind && times-- > 0 ? fault : undefined);
     },
 
+    /** The connection tells of its return, and then wakes the app. */
     reconnect() {
       world.fail(undefined);
-      device.apps.forEach((app) => app.outbox.resume("reconnected"));
+      device.apps.forEach(({ outbox }) => ["reconnected", "foreground"].forEach((cause) => outbox.resume(cause)));
     },
 
     states: () => world.app.unsent().map(({ state }) => state),
