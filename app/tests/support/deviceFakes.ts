@@ -53,3 +53,8 @@ export function announceAppState(state) {
 
 const realNow = Date.now;
 Date.now = () => realNow() + phone.clockAheadMs;
+
+// Android's date dialog. A test gives `open` the user's answer.
+for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
+  NativeModules[name] ??= { open: jest.fn(async () => ({ action: "dismissedAction" })), dismiss: async () => true };
+}
