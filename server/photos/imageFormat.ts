@@ -13,7 +13,7 @@ const SIGNATURES = {
   PDF: /^%PDF/,
   SVG: /<svg[\s>]/,
 };
-type KnownFormat = keyof typeof SIGNATURES;
+export type KnownFormat = keyof typeof SIGNATURES;
 
 const ACCEPTED: KnownFormat[] = ["JPEG", "PNG", "WebP", "HEIC"];
 

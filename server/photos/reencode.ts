@@ -1,9 +1,8 @@
 import { fittedSize, PHOTO_LIMITS, type PixelSize } from "@complaint-tracker/contract";
 import sharp from "sharp";
-import { Refusal } from "../http/refusal";
+import { unreadable, type ExaminedImage } from "./examine";
 import type { Variant } from "./files";
 import { heicAsPng } from "./heic";
-import { acceptedFormat } from "./imageFormat";
 
 export type CleanPhoto = PixelSize & Record<Variant, Buffer>;
 
@@ -22,18 +21,10 @@ function jpegOf(image: Buffer, size: PixelSize): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Makes the stored photo and its thumbnail from an upload, which is judged by its bytes alone. */
-export async function reencode(file: Buffer): Promise<CleanPhoto> {
-  const format = acceptedFormat(file);
-  const unreadable = (): never => {
-    throw new Refusal("unsupported_image", `The ${format} image is incomplete or damaged.`);
-  };
-  const header = await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable);
-  if (header.width * header.height > PHOTO_LIMITS.pixels) {
-    throw new Refusal("too_large", `The image is over ${PHOTO_LIMITS.pixels / 1e6} megapixels.`);
-  }
+/** Makes the stored photo and its thumbnail. */
+export async function reencode({ file, format, header }: ExaminedImage): Promise<CleanPhoto> {
   const size = fittedSize(header.autoOrient);
-  const source = format === "HEIC" ? await heicAsPng(file, header).catch(unreadable) : file;
-  const full = await jpegOf(source, size).catch(unreadable);
+  const source = format === "HEIC" ? await heicAsPng(file, header).catch(unreadable(format)) : file;
+  const full = await jpegOf(source, size).catch(unreadable(format));
   return { ...size, full, thumbnail: await jpegOf(full, fittedSize(size, THUMBNAIL_LONG_SIDE)) };
 }

@@ -1,6 +1,7 @@
 import { attachmentSchema } from "@complaint-tracker/contract";
 import multipart from "@fastify/multipart";
 import * as z from "zod/mini";
+import { findCase } from "../cases/lookup";
 import { partyOf } from "../http/access";
 import { idParams, type Api } from "../http/api";
 import type { Parts } from "../parts";
@@ -23,7 +24,7 @@ const JPEG_REPLY = { content: { "image/jpeg": { schema: z.any() } } };
 
 export async function photoRoutes(api: Api, parts: Parts): Promise<void> {
   await api.register(multipart);
-  const queue = uploadQueue();
+  const admitUpload = uploadQueue();
 
   for (const { access, prefix } of SIDES) {
     api.post(
@@ -38,10 +39,10 @@ export async function photoRoutes(api: Api, parts: Parts): Promise<void> {
       },
       async (request, reply) => {
         const party = partyOf(request);
-        const { attachment, isNew } = await queue.admit(party, () =>
-          withUpload(request, (upload) =>
-            stagePhoto(party, parts, { caseId: request.params.id, id: upload.id }, () => queue.decode(upload)),
-          ),
+        // Before the body, so that only a party to a case can take up scratch space.
+        const toCase = await findCase(party, parts.db, request.params.id);
+        const { attachment, isNew } = await admitUpload(party, (decode) =>
+          withUpload(request, (upload) => stagePhoto(party, parts, { toCase, id: upload.id }, () => decode(upload))),
         );
         return reply.status(isNew ? 201 : 200).send(attachment);
       },

@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS, type Attachment } from "@complaint-tracker/contract";
 import { eq } from "drizzle-orm";
-import { caseClosed, findCase, lockCase, type CaseRow } from "../cases/lookup";
+import { caseClosed, lockCase, type CaseRow } from "../cases/lookup";
 import type { Database } from "../db/database";
 import { shops } from "../db/schema/cases";
 import { attachments } from "../db/schema/photos";
@@ -40,11 +40,12 @@ async function lockOwner(party: Party, tx: Database): Promise<void> {
 export async function stagePhoto(
   party: Party,
   parts: Parts,
-  { caseId, id }: { caseId: string; id: string },
+  { toCase, id }: { toCase: CaseRow; id: string },
   prepare: () => Promise<CleanPhoto>,
 ): Promise<Staged> {
   const { db, now } = parts;
-  const repeat = await admit(party, db, await findCase(party, db, caseId), id);
+  const caseId = toCase.id;
+  const repeat = await admit(party, db, toCase, id);
   if (repeat) return repeat;
 
   const { width, height, ...files } = await prepare();

@@ -1,9 +1,11 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { reencode } from "../../photos/reencode";
+import { examine } from "../../photos/examine";
+import { reencode as reencodeExamined } from "../../photos/reencode";
 import * as images from "../support/images";
 
 const { inspectPhoto, quarteredPhoto, UPRIGHT } = images;
+const reencode = (file) => examine(file).then(reencodeExamined);
 const stored = async (file) => inspectPhoto((await reencode(await file)).full);
 const clean = { format: "jpeg", space: "srgb", hasMetadata: false };
 
@@ -32,6 +34,7 @@ describe("a stored photo", () => {
     ["WebP", () => quarteredPhoto({ format: "webp", orientation: 6 })],
     ["a Display P3 JPEG", () => quarteredPhoto({ profile: "p3" })],
     ["a Display P3 HEIC", images.heicPhoto],
+    ["a HEIC of 64 megapixels", images.largestHeic],
     [
       "a 16-bit PNG",
       async () =>
@@ -68,6 +71,28 @@ test("exactly 64 megapixels is taken, and one more row is not", async () => {
   await expect(reencode(await images.pngClaiming(8000, 8001))).rejects.toMatchObject({
     problem: { code: "too_large" },
   });
+});
+
+test("a side of 32,768 pixels is taken, and a longer one is not, however few the pixels", async () => {
+  const strip = (width, height) => quarteredPhoto({ width, height, format: "png" }).then(reencode);
+  expect(await strip(32_768, 2)).toMatchObject({ width: 2048 });
+  for (const size of [
+    [32_769, 2],
+    [2, 32_769],
+  ]) {
+    await expect(strip(...size)).rejects.toThrow("32768 pixels");
+  }
+});
+
+test("a progressive JPEG is taken with up to 100 scans", async () => {
+  const file = await quarteredPhoto({ options: { progressive: true } });
+  const scans = file.toString("latin1").split("\xff\xda").length - 1;
+  const lastScan = file.subarray(file.lastIndexOf("ffda", "hex"), -2);
+  const withScans = (count) =>
+    Buffer.concat([file.subarray(0, -2), ...Array(count - scans).fill(lastScan), file.subarray(-2)]);
+  expect((await stored(file)).quarters).toEqual(UPRIGHT);
+  await expect(examine(withScans(100))).resolves.toMatchObject({ format: "JPEG" });
+  await expect(examine(withScans(101))).rejects.toThrow("100 scans");
 });
 
 test.each(["jpeg", "png", "webp", "heic"])("a %s is refused wherever it is cut", async (format) => {

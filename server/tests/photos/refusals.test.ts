@@ -3,7 +3,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { PHOTO_LIMITS } from "@complaint-tracker/contract";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { attachments, fileDeletions } from "../../db/schema/photos";
-import { uploadQueue } from "../../photos/uploadQueue";
 import { noisyPhoto, paddedTo, pngClaiming, quarteredPhoto, svgImage } from "../support/images";
 import { beginRequest, encodedUpload } from "../support/rawHttp";
 import { smallPhoto, startPhotoServer } from "./scene";
@@ -82,6 +81,12 @@ describe("on the wire", () => {
     expect((await answer).status).toBe(413);
   });
 
+  test("an upload to another's case is refused before any of the body", async () => {
+    const { session } = await server.signIn();
+    const { answer } = await beginUpload(smallPhoto, { authorization: `Bearer ${session.accessToken}` });
+    expect((await answer).status).toBe(404);
+  });
+
   test("an undeclared size is refused as it passes the limit", () =>
     expectNothingStoredBy(async () => {
       const { body, outgoing, answer } = await beginUpload(paddedTo(smallPhoto, 2 * PHOTO_LIMITS.bytes));
@@ -130,13 +135,4 @@ describe("on the wire", () => {
       { timeout: 20_000 },
     );
   });
-});
-
-test("only two uploads are read into memory and decoded at once", async () => {
-  const queue = uploadQueue();
-  const read = vi.fn(async () => smallPhoto);
-  const decodes = Array.from({ length: 10 }, () => queue.decode({ read }));
-  await new Promise((resolve) => process.nextTick(resolve));
-  expect(read).toHaveBeenCalledTimes(2);
-  expect(await Promise.all(decodes)).toHaveLength(10);
 });

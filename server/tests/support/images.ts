@@ -24,17 +24,27 @@ const GPS = {
 };
 
 /** Four coloured quarters as a camera would store them, with GPS tags. `width` and `height` are the stored size. */
-export function quarteredPhoto({ width = 800, height = 600, orientation = 1, format = "jpeg", profile = "" } = {}) {
+export function quarteredPhoto({
+  width = 800,
+  height = 600,
+  orientation = 1,
+  format = "jpeg",
+  options = {},
+  profile = "",
+} = {}) {
   const pixels = [...STORED_QUARTERS[orientation - 1]].flatMap((quarter) => COLOURS[UPRIGHT[quarter]]);
   const image = sharp(Buffer.from(pixels), { raw: { width: 2, height: 2, channels: 3 } })
     .resize(width, height, { fit: "fill", kernel: "nearest" })
     .withMetadata({ orientation })
     .withExifMerge(GPS);
-  return (profile ? image.withIccProfile(profile) : image).toFormat(format).toBuffer();
+  return (profile ? image.withIccProfile(profile) : image).toFormat(format, options).toBuffer();
 }
 
 /** The same quarters in a 96x64 Display P3 HEIC. sharp cannot write HEIC, so this one was made with `heif-enc`. */
 export const heicPhoto = () => readFileSync(new URL("quarters.heic", import.meta.url));
+
+/** The same quarters at 8000x8000, also made with `heif-enc`. */
+export const largestHeic = () => readFileSync(new URL("largest.heic", import.meta.url));
 
 /** A PNG whose top left quarter is black and whose rest is transparent black. */
 export function transparentPng(size = 200) {
