@@ -21,7 +21,9 @@ export function virtualDevice({ clock, network, backend, random }) {
     apps,
     /** Given an access such as `set`, `get` or `compress` and its key or photo number, tells whether it fails. */
     fails: (_access, _subject) => false,
-    compressMs: 800,
+    /** The name of every access so far. */
+    accesses: [],
+    clockAheadMs: 0,
     compressedBytes: PHOTO_BYTES,
     /** The number of each photo whose compression was begun. */
     compressions: [],
@@ -61,6 +63,7 @@ export function virtualDevice({ clock, network, backend, random }) {
 
     async function access(name, subject, effect, ms = 1 + random() * 4) {
       await pause(ms);
+      device.accesses.push(name);
       if (device.fails(name, subject)) throw new PhotoFailure("disk_full");
       const result = effect();
       await pause(1);
@@ -92,7 +95,7 @@ export function virtualDevice({ clock, network, backend, random }) {
           // A kill from here on leaves half a file.
           put(name, 0, 1);
           if (device.fails("decode", number)) throw new Error("Not an image");
-          await access("compress", number, () => put(name, number, device.compressedBytes), device.compressMs);
+          await access("compress", number, () => put(name, number, device.compressedBytes), 800);
         },
         sizeOf: (name) => access("size", name, () => find(name)?.size ?? null),
         formPart: (name) => access("open", name, () => new Blob([backend.jpegNumber(find(name).number)])),
@@ -143,7 +146,7 @@ export function virtualDevice({ clock, network, backend, random }) {
       app.outbox = createOutbox({
         ...partsOf(account.address),
         transport: sendingTransport(account.http),
-        clock: { now: clock.now, after },
+        clock: { now: () => clock.now() + device.clockAheadMs, after },
         random,
         newId: randomUUID,
         onArrival: (arrival) => pause(2).then(() => void app.arrivals.push(arrival)),

@@ -37,9 +37,14 @@ export async function newWorld(backend, seed = 1) {
       world.app = await world.openTab();
     },
 
-    async send(text, photos = [], { target = { caseId }, app = world.app } = {}) {
+    /** Types and picks, and gives what the picking reported. */
+    compose(text, photos = [], { target = { caseId }, app = world.app } = {}) {
       app.outbox.drafts.write(target, { text });
-      if (photos.length > 0) await clock.finish(app.outbox.intake.add(target, picked(...photos)));
+      return clock.finish(app.outbox.intake.add(target, picked(...photos)));
+    },
+
+    async send(text, photos = [], { target = { caseId }, app = world.app } = {}) {
+      await world.compose(text, photos, { target, app });
       return clock.finish(app.outbox.drafts.send(target));
     },
 
@@ -63,6 +68,14 @@ export async function newWorld(backend, seed = 1) {
     },
 
     received: (id = caseId) => backend.received(id),
+    receivedTexts: async (id?) => (await world.received(id)).map(({ text }) => text),
+    /** Waits until every photo has been compressed or given up, and its original is dealt with. */
+    async untilCompressed() {
+      await clock.until(() =>
+        device.stored().every(({ photos }) => photos.every((one) => one.compressed || one.fault)),
+      );
+      await clock.pass(100);
+    },
   };
   await clock.finish(world.app.restored);
   await world.signIn();
