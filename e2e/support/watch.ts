@@ -25,3 +25,13 @@ export async function expectAccessible(page) {
     violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`)),
   ).toEqual([]);
 }
+
+/** What reaches past the right edge of the window, or of the box that holds it, and is not meant to end in "…". */
+export function clippedTexts(page) {
+  return page.locator("[dir=auto]:visible").evaluateAll((texts) =>
+    texts
+      .filter((text) => getComputedStyle(text).overflowX === "visible")
+      .filter((text) => text.getBoundingClientRect().right > innerWidth || text.scrollWidth > text.clientWidth + 1)
+      .map((text) => text.textContent),
+  );
+}
