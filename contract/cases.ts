@@ -74,8 +74,11 @@ export type Complaint = z.infer<typeof complaintSchema>;
 export const consumerCaseSchema = z.extend(complaintSchema, { id: z.optional(idSchema), shopId: idSchema });
 export type ConsumerCase = z.infer<typeof consumerCaseSchema>;
 
+/** A reference is a key, so each letter has one form in it. */
+export const referenceSchema = oneLine(TEXT_LIMITS.reference).check(z.normalize("NFC"));
+
 export const shopCaseSchema = z.extend(complaintSchema, {
-  reference: filledIn(oneLine(TEXT_LIMITS.reference)),
+  reference: filledIn(referenceSchema),
   customerEmail: emailSchema,
   title: filledIn(oneLine(TEXT_LIMITS.title)),
 });

@@ -35,7 +35,8 @@ async function insertCase(db: Database, filing: Filing, now: Date): Promise<Case
   return row;
 }
 
-export async function fileShopCase(shop: ShopCaller, { db, now }: Parts, input: ShopCase): Promise<Stored<Case>> {
+export async function fileShopCase(shop: ShopCaller, parts: Parts, input: ShopCase): Promise<Stored<Case>> {
+  const { db, now } = parts;
   const field = "reference";
   if (isAppReference(input.reference)) {
     throw new Refusal("invalid_input", "reference has the shape that is kept for cases filed in the app.", { field });
@@ -47,7 +48,9 @@ export async function fileShopCase(shop: ShopCaller, { db, now }: Parts, input: 
     .select()
     .from(cases)
     .where(and(reachableBy(shop), eq(cases.reference, input.reference)));
-  if (earlier?.customerEmail !== input.customerEmail) {
+  // The case that had the reference has been erased since.
+  if (!earlier) return fileShopCase(shop, parts, input);
+  if (earlier.customerEmail !== input.customerEmail) {
     throw new Refusal("id_conflict", "That reference belongs to a case with another email address.", { field });
   }
   return { created: false, record: caseView(earlier) };

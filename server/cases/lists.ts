@@ -1,4 +1,4 @@
-import { idSchema, oneLine, TEXT_LIMITS, type CaseList, type CasePage } from "@complaint-tracker/contract";
+import { idSchema, referenceSchema, type CaseList, type CasePage } from "@complaint-tracker/contract";
 import { and, desc, eq, gt, sql } from "drizzle-orm";
 import * as z from "zod/mini";
 import { cases, messages, readMarks, shops, statusEvents } from "../db/schema/cases";
@@ -6,8 +6,6 @@ import type { Consumer, ShopCaller } from "../http/access";
 import type { Parts } from "../parts";
 import { reachableBy } from "./lookup";
 import { caseView, shopColumns } from "./views";
-
-const PAGE_SIZE = 100;
 
 export async function listConsumerCases(consumer: Consumer, { db }: Parts): Promise<CaseList> {
   const readUpTo = sql`coalesce(${readMarks.at}, '-infinity')`;
@@ -43,14 +41,16 @@ export const casePageQuerySchema = z.object({
   after: z.optional(
     z.templateLiteral([z.string().check(z.regex(/^\d{1,13}$/)), "_", idSchema], "is not a cursor of this list"),
   ),
-  reference: z.optional(oneLine(TEXT_LIMITS.reference)),
+  limit: z._default(z.string().check(z.regex(/^([1-9]\d{0,2}|1000)$/, "must be from 1 to 1000")), "100"),
+  reference: z.optional(referenceSchema),
 });
 
 export async function listShopCases(
   shop: ShopCaller,
   { db }: Parts,
-  { after, reference }: z.infer<typeof casePageQuerySchema>,
+  { after, limit, reference }: z.infer<typeof casePageQuerySchema>,
 ): Promise<CasePage> {
+  const pageSize = Number(limit);
   const [filedAt, id] = after?.split("_") ?? [];
   const rows = await db
     .select()
@@ -63,10 +63,10 @@ export async function listShopCases(
       ),
     )
     .orderBy(desc(cases.createdAt), desc(cases.id))
-    .limit(PAGE_SIZE + 1);
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+    .limit(pageSize + 1);
+  const last = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    cases: rows.slice(0, PAGE_SIZE).map((row) => caseView(row)),
+    cases: rows.slice(0, pageSize).map((row) => caseView(row)),
     cursor: last ? `${last.createdAt.getTime()}_${last.id}` : null,
   };
 }

@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { cases } from "../db/schema/cases";
+import { users, type UserRow } from "../db/schema/users";
 import type { Party } from "../http/access";
 import { notFound, Refusal } from "../http/refusal";
 
@@ -34,6 +35,15 @@ export async function lockCase(party: Party, tx: Database, caseId: string): Prom
       .where(and(eq(cases.id, caseId), reachableBy(party)))
       .for("update"),
   );
+}
+
+/**
+ * The user with this address, if any. Deleting that sign-in then waits until the transaction ends. Call it before
+ * touching what such a deletion erases (read marks, notifications, staged photos), or the two can deadlock.
+ */
+export async function holdSignIn(tx: Database, email: string): Promise<UserRow | undefined> {
+  const [user] = await tx.select().from(users).where(eq(users.email, email)).for("key share");
+  return user;
 }
 
 export function caseClosed(): Refusal {

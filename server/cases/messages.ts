@@ -9,7 +9,7 @@ import { queueNotification } from "../notifications/queue";
 import type { Parts } from "../parts";
 import { claimPhotos, sentPhotosOf } from "../photos/attachments";
 import { recordEvent } from "../shops/events";
-import { caseClosed, lockCase } from "./lookup";
+import { caseClosed, holdSignIn, lockCase } from "./lookup";
 import { advanceCase, nextItemTime } from "./timeline";
 import { messageView, type Stored } from "./views";
 
@@ -54,6 +54,7 @@ export function addMessage(
     if (!row) return { created: false, record: await repeatedMessage(party, tx, id, caseId, author) };
     if (party.kind === "consumer" && locked.status === "closed") throw caseClosed();
 
+    if (attachmentIds.length > 0) await holdSignIn(tx, locked.customerEmail);
     await claimPhotos(party, tx, caseId, id, attachmentIds);
     const advanced = await advanceCase(tx, locked, { updatedAt: at });
     if (author === "shop") await queueNotification(tx, advanced, now());

@@ -1,9 +1,9 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { readMarks } from "../db/schema/cases";
-import type { Consumer, Party } from "../http/access";
+import { unauthenticated, type Consumer, type Party } from "../http/access";
 import type { Parts } from "../parts";
-import { lockCase } from "./lookup";
+import { holdSignIn, lockCase } from "./lookup";
 
 /** A read mark is the consumer's own: to a shop there is none. */
 export async function lastReadAt(party: Party, db: Database, caseId: string): Promise<Date | null> {
@@ -19,6 +19,7 @@ export async function lastReadAt(party: Party, db: Database, caseId: string): Pr
 export function markRead(consumer: Consumer, { db }: Parts, caseId: string, upTo?: string): Promise<void> {
   return db.transaction(async (tx) => {
     const { createdAt, updatedAt } = await lockCase(consumer, tx, caseId);
+    if ((await holdSignIn(tx, consumer.email))?.id !== consumer.id) throw unauthenticated();
     const asked = upTo ? Math.max(Date.parse(upTo), createdAt.getTime()) : Infinity;
     await tx
       .insert(readMarks)

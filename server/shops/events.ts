@@ -11,13 +11,14 @@ const PAGE_SIZE = 500;
 
 /**
  * Numbers come from the shop's row, whose lock lasts until commit, so they become visible in order and a reader misses
- * none. A sequence would not promise that. Call this last in a transaction, to hold the lock briefly.
+ * none. A sequence would not promise that. They keep up with the clock, so that after a restore from backup they still
+ * pass every cursor that was given out. Call this last in a transaction, to hold the lock briefly.
  */
 export async function recordEvent(tx: Database, event: Omit<typeof shopEvents.$inferInsert, "number">): Promise<void> {
   const { number } = found(
     await tx
       .update(shops)
-      .set({ lastEvent: sql`${shops.lastEvent} + 1` })
+      .set({ lastEvent: sql`greatest(${shops.lastEvent} + 1, ${event.at.getTime()})` })
       .where(eq(shops.id, event.shopId))
       .returning({ number: shops.lastEvent }),
   );
