@@ -5,7 +5,12 @@ import type { Translator } from "./translator";
 const TIME_LIMITS = { languages: 5000, translate: 25_000 };
 
 const languagesAnswer = z.array(z.object({ code: z.string() }));
-const translateAnswer = z.object({ translatedText: z.string().check(z.minLength(1)) });
+const translateAnswer = z.object({
+  translatedText: z.string().check(
+    z.minLength(1),
+    z.refine((text) => !text.includes("\0")),
+  ),
+});
 
 /** A client of a LibreTranslate server. Its errors hold none of the engine's words, which may quote a message. */
 export function libreTranslator(url: string, apiKey?: string, timeLimits = TIME_LIMITS): Translator {
