@@ -1,8 +1,10 @@
+import { File } from "node:buffer";
 import { randomUUID } from "node:crypto";
 import fastify from "fastify";
 import { formPage, receiptPage } from "./pages";
 import { fileCase, passOnPhotos, TrackerRefusal, type Complaint, type Tracker } from "./shopApi";
 
+const HTML = "text/html; charset=utf-8";
 const MAX_PHOTOS = 10;
 const MAX_FORM_BYTES = 101 * 2 ** 20;
 
@@ -13,7 +15,6 @@ const FIELD_ERRORS: Record<string, string> = {
   title: "Skriv hvilken vare det gjelder.",
   purchaseDate: "Sjekk kjøpsdatoen. Den kan ikke være frem i tid.",
   description: "Beskriv feilen med høyst 5000 vanlige tegn.",
-  reference: "Skjemaet er allerede sendt med en annen e-postadresse. Åpne siden på nytt for å melde en ny sak.",
 };
 
 function complaintIn(form: FormData): Complaint {
@@ -29,13 +30,13 @@ function complaintIn(form: FormData): Complaint {
 
 async function submit(tracker: Tracker, form: FormData): Promise<[status: number, page: string]> {
   const complaint = complaintIn(form);
-  const photos = form.getAll("photos").filter((photo): photo is File => photo instanceof File && photo.name !== "");
+  const photos = form.getAll("photos").flatMap((photo) => (photo instanceof File && photo.name !== "" ? [photo] : []));
   const again = (error: string): string =>
     formPage(complaint, photos.length > 0 ? `${error} Velg bildene på nytt.` : error);
   if (photos.length > MAX_PHOTOS) return [400, again(`Du kan legge ved høyst ${MAX_PHOTOS} bilder.`)];
   try {
     const { id, reference } = await fileCase(tracker, complaint);
-    const refusedPhotos = await passOnPhotos(tracker, id, complaint.submission, photos);
+    const refusedPhotos = await passOnPhotos(tracker, id, photos);
     return [200, receiptPage(reference, tracker.serverUrl, refusedPhotos)];
   } catch (error) {
     const fieldError = error instanceof TrackerRefusal && FIELD_ERRORS[error.problem.field ?? ""];
@@ -56,10 +57,17 @@ export async function startComplaintForm({
     const headers = { "content-type": request.headers["content-type"] ?? "" };
     new Response(body, { headers }).formData().then((form) => done(null, form), done);
   });
-  server.get("/", (_request, reply) => reply.type("text/html").send(formPage(complaintIn(new FormData()))));
+  server.setErrorHandler((_error, _request, reply) => {
+    const error = "Vi kunne ikke lese skjemaet. Gå tilbake, og sjekk at bildene er på høyst 10 MB hver.";
+    return reply
+      .status(400)
+      .type(HTML)
+      .send(formPage(complaintIn(new FormData()), error));
+  });
+  server.get("/", (_request, reply) => reply.type(HTML).send(formPage(complaintIn(new FormData()))));
   server.post<{ Body?: FormData }>("/", async (request, reply) => {
     const [status, page] = await submit(tracker, request.body ?? new FormData());
-    return reply.status(status).type("text/html").send(page);
+    return reply.status(status).type(HTML).send(page);
   });
   return { url: await server.listen({ host: "127.0.0.1", port }), close: () => server.close() };
 }
