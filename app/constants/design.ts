@@ -63,6 +63,7 @@ export const typeScale = {
   header: { fontSize: 17, lineHeight: 24, weight: "semibold", color: "strong" },
   cardTitle: { fontSize: 16, lineHeight: 22, weight: "semibold", color: "strong" },
   body: { fontSize: 15, lineHeight: 22, weight: "regular", color: "body" },
+  fact: { fontSize: 14, lineHeight: 20, weight: "regular", color: "body" },
   secondary: { fontSize: 13, lineHeight: 18, weight: "regular", color: "secondary" },
   meta: { fontSize: 12, lineHeight: 16, weight: "regular", color: "secondary" },
 } as const;

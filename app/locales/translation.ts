@@ -18,7 +18,7 @@ export const translationTexts = bothLanguages(
     working: "Oversetter …",
     machineMade: "Maskinoversettelse",
     sameLanguage: "Allerede på ditt språk",
-    unavailable: "Oversettelse er utilgjengelig, prøv igjen",
+    unavailable: "Kunne ikke oversette, prøv igjen",
     noEngine: "Oversettelse er ikke satt opp for denne tjenesten.",
   },
 );

@@ -35,7 +35,12 @@ export function CaseFacts({ shopName, facts }: Props): ReactElement {
         {cells.map(([label, value]) => (
           <View key={label} style={styles.cell}>
             <Text variant="meta">{label}</Text>
-            <Text selectable weight={value ? "semibold" : "regular"} color={value ? "strong" : "secondary"}>
+            <Text
+              selectable
+              variant="fact"
+              weight={value ? "semibold" : "regular"}
+              color={value ? "strong" : "secondary"}
+            >
               {value || t("cases.notGiven")}
             </Text>
           </View>
@@ -43,7 +48,9 @@ export function CaseFacts({ shopName, facts }: Props): ReactElement {
       </View>
       <View style={styles.description}>
         {description !== undefined && <Text variant="meta">{t("cases.description")}</Text>}
-        <Text selectable>{description ?? t("cases.notFiledHint")}</Text>
+        <Text selectable variant="fact">
+          {description ?? t("cases.notFiledHint")}
+        </Text>
       </View>
     </Card>
   );
@@ -51,7 +58,7 @@ export function CaseFacts({ shopName, facts }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   top: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  title: { flexGrow: 1, flexShrink: 1 },
   cells: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: "40%" },
   description: { gap: 2, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },

@@ -24,21 +24,21 @@ export function CaseRow({ listed, unsent, onOpen }: Props): ReactElement {
   return (
     <Tappable onPress={onOpen} style={[cardStyles.card, styles.card]}>
       <View style={styles.top}>
-        <View style={styles.titleLine}>
-          {unreadCount > 0 && (
-            <View role="img" aria-label={t("cases.unread", { count: unreadCount })} style={styles.dot} />
-          )}
-          <Text variant="cardTitle" numberOfLines={2} style={styles.fill}>
+        <View style={styles.fill}>
+          <Text variant="cardTitle" numberOfLines={2}>
             {title}
           </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {reference}
+          </Text>
         </View>
-        <StatusPill status={status} />
+        {unreadCount > 0 && (
+          <View role="img" aria-label={t("cases.unread", { count: unreadCount })} style={styles.dot} />
+        )}
       </View>
-      <View style={styles.facts}>
-        <Text variant="secondary" numberOfLines={1} style={styles.reference}>
-          {reference}
-        </Text>
-        <Text variant="secondary">{dayAndTime(updatedAt, language)}</Text>
+      <View style={styles.standing}>
+        <StatusPill status={status} />
+        <Text variant="meta">{dayAndTime(updatedAt, language)}</Text>
       </View>
       {unsent.length > 0 && (
         <View style={styles.unsent}>
@@ -53,12 +53,16 @@ export function CaseRow({ listed, unsent, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  top: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  titleLine: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: space.sm },
+  card: { gap: 10, paddingVertical: 14 },
+  top: { flexDirection: "row", gap: space.md },
   dot: { width: 10, height: 10, marginTop: 6, borderRadius: radius.round, backgroundColor: colors.accent },
-  facts: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.md },
-  reference: { flexShrink: 1 },
+  standing: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+  },
   unsent: { flexDirection: "row", alignItems: "center", gap: 6 },
   fill: { flex: 1 },
 });

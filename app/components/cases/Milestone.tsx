@@ -14,23 +14,28 @@ export function Milestone({ title, time, note, current }: Props): ReactElement {
         <View style={[styles.dot, { backgroundColor: color }]} />
       </View>
       <View style={styles.words}>
-        <Text variant="secondary" weight="semibold" color="strong">
+        <Text variant="fact" weight="semibold" color="strong">
           {title}
         </Text>
+        {!!note && (
+          <Text selectable variant="fact">
+            {note}
+          </Text>
+        )}
         <Text variant="meta">{time}</Text>
-        {!!note && <Text selectable>{note}</Text>}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: space.md },
+  row: { flexDirection: "row", gap: space.md, paddingVertical: space.sm },
   ring: {
     alignItems: "center",
     justifyContent: "center",
     width: 18,
     height: 18,
+    marginTop: 1,
     borderWidth: 2,
     borderRadius: radius.round,
   },

@@ -15,7 +15,7 @@ export function NotLoaded({ query, failure }: Props): ReactElement {
     <StateCard
       icon="alert-circle-outline"
       title={failure}
-      hint={t("common.wentWrong")}
+      hint={t("cases.notAnswering")}
       onRetry={() => void query.refetch()}
     />
   );

@@ -13,34 +13,36 @@ export function ShopHeading({ shop, count, onNewCase }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
-      <View style={styles.shop}>
-        <IconTile icon="storefront-outline" />
-        <View style={styles.words}>
-          <Text variant="cardTitle" heading={2}>
+      <IconTile icon="storefront-outline" size={44} />
+      <View style={styles.rest}>
+        <View style={styles.shop}>
+          <Text variant="header" heading={2} color="navy" style={styles.name}>
             {shop.name}
           </Text>
           <Text variant="meta">{t("cases.count", { count })}</Text>
         </View>
+        {shop.supportsNewCases && (
+          <Button
+            kind="accentLink"
+            small
+            icon="add-circle-outline"
+            label={t("cases.newCase")}
+            aria-label={`${t("cases.newCase")}: ${shop.name}`}
+            onPress={onNewCase}
+            style={styles.button}
+          />
+        )}
       </View>
-      {shop.supportsNewCases && (
-        <Button
-          kind="outline"
-          small
-          icon="add-outline"
-          label={t("cases.newCase")}
-          aria-label={`${t("cases.newCase")}: ${shop.name}`}
-          onPress={onNewCase}
-          style={styles.button}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm, marginTop: space.sm },
-  shop: { flexDirection: "row", alignItems: "center", flexGrow: 1000, flexShrink: 1, flexBasis: 220, gap: space.md },
-  words: { flex: 1 },
-  // Beside the name it keeps its own width, and on a line of its own it fills the line.
-  button: { flexGrow: 1, maxWidth: "100%" },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.md, marginTop: space.md },
+  // The button stands beside the name where there is room, and under it on a phone.
+  rest: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
+  shop: { flexDirection: "row", alignItems: "baseline", flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: space.sm },
+  name: { flexShrink: 1 },
+  // The target keeps its full height by reaching over its neighbours.
+  button: { maxWidth: "100%", marginVertical: -space.md, paddingHorizontal: 0 },
 });

@@ -4,7 +4,8 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, space } from "@/constants/design";
 import { Button } from "./Button";
 import { Card } from "./Card";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 
 type Props = {
@@ -21,7 +22,11 @@ export function StateCard({ icon, title, hint, onRetry, children }: Props): Reac
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      {icon ? <Icon name={icon} size={40} /> : <ActivityIndicator size="large" color={colors.link} aria-hidden />}
+      {icon ? (
+        <IconTile icon={icon} size={72} round />
+      ) : (
+        <ActivityIndicator size="large" color={colors.link} aria-hidden />
+      )}
       <Text variant="cardTitle" heading={2} centered>
         {title}
       </Text>

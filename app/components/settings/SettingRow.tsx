@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@/components/common/Icon";
 import { IconTile } from "@/components/common/IconTile";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
-import { colors } from "@/constants/design";
+import { colors, space } from "@/constants/design";
 
 type Props = {
   icon: IconName;
@@ -39,6 +39,6 @@ export function SettingRow({ icon, title, hint, danger, onPress, children }: Pro
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  rest: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  rest: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
 });

@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { Platform, Switch } from "react-native";
 import { colors } from "@/constants/design";
 
-const ON_WEB = Platform.OS === "web" && { activeThumbColor: colors.accent, style: { height: 26, width: 48 } };
+// A browser's switch is Android's kind, whose thumb is larger than its track and so needs a colour of its own.
+const ON_WEB = Platform.OS === "web" && {
+  trackColor: { true: colors.secondaryOnNavy, false: colors.fieldEdge },
+  activeThumbColor: colors.navy,
+  style: { height: 24, width: 44 },
+};
 
 type Props = { label: string; on: boolean; onChange: (on: boolean) => void };
 

@@ -1,31 +1,30 @@
-import { Picker } from "@react-native-picker/picker";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
 import { Dialog } from "@/components/common/Dialog";
-import { fieldStyles } from "@/components/common/TextField";
-import { colors } from "@/constants/design";
 import { useOnline } from "@/hooks/useRuntime";
 import { useOfferedLanguages } from "@/hooks/useTranslations";
 import { useUser } from "@/hooks/useUser";
-import { byOwnName, ownName } from "@/lib/languageNames";
+import { byOwnName } from "@/lib/languageNames";
+import { LanguagePicker } from "./LanguagePicker";
 
 type Props = {
   title: string;
   action: string;
   /** Narrows the choice, as when only cached translations can be had. */
   only?: string[];
+  /** Where to start in place of the default. */
+  initial?: string;
   onChoose: (code: string) => void;
   onClose: () => void;
 };
 
 /** A picker of the translation service's languages, starting at the user's default. */
-export function LanguageDialog({ title, action, only, onChoose, onClose }: Props): ReactElement {
+export function LanguageDialog({ title, action, only, initial, onChoose, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const offered = useOfferedLanguages();
   const online = useOnline();
   const usual = useUser().data?.translateTo;
-  const [picked, setPicked] = useState<string>();
+  const [picked, setPicked] = useState(initial);
   const codes = byOwnName(only ?? offered.data ?? []);
   const chosen = [picked, usual, "en", codes[0]].find((code) => code && codes.includes(code));
   const frame = { icon: "language-outline", title, onClose } as const;
@@ -43,23 +42,9 @@ export function LanguageDialog({ title, action, only, onChoose, onClose }: Props
     onChoose(code);
   }
 
-  // A browser's select is the field itself. A phone's picker takes no border, so it stands in one.
-  const onWeb = Platform.OS === "web";
   return (
     <Dialog {...frame} confirm={{ label: action, onPress: () => confirm(chosen) }}>
-      <View style={!onWeb && [fieldStyles.box, { paddingHorizontal: 0, paddingVertical: 0 }]}>
-        <Picker
-          testID="language-picker"
-          accessibilityLabel={t("translation.target")}
-          selectedValue={chosen}
-          onValueChange={setPicked}
-          style={onWeb ? fieldStyles.box : { color: colors.strong }}
-        >
-          {codes.map((code) => (
-            <Picker.Item key={code} value={code} label={ownName(code)} />
-          ))}
-        </Picker>
-      </View>
+      <LanguagePicker codes={codes} chosen={chosen} onChange={setPicked} />
     </Dialog>
   );
 }

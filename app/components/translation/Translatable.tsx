@@ -43,6 +43,7 @@ export function Translatable({ message }: { message: Message }): ReactElement {
           title={t("translation.title")}
           action={t("translation.translate")}
           only={online || cachedTargets.length === 0 ? undefined : cachedTargets}
+          initial={request.isError ? request.variables : undefined}
           onChoose={request.mutate}
           onClose={() => setChoosing(false)}
         />

@@ -23,6 +23,12 @@ export function TranslatedText({ text, target }: { text: string; target: string 
 }
 
 const styles = StyleSheet.create({
-  block: { gap: 2, paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colors.accent },
+  block: {
+    gap: 2,
+    marginVertical: space.xs,
+    paddingLeft: space.md,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.accent,
+  },
   rightToLeft: { writingDirection: "rtl", textAlign: "right" },
 });

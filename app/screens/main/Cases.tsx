@@ -1,7 +1,7 @@
 import { readableEmail } from "@complaint-tracker/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, Platform, StyleSheet } from "react-native";
 import { CaseRow } from "@/components/cases/CaseRow";
 import { Freshness } from "@/components/cases/Freshness";
 import { NotLoaded } from "@/components/cases/NotLoaded";
@@ -74,8 +74,10 @@ export default function Cases({ navigation }: ScreenProps<"Cases">): ReactElemen
         testID="case-list"
         data={rows}
         renderItem={({ item }) => <Column>{rowOf(item)}</Column>}
-        ListFooterComponent={list.data?.shops.length ? null : <Column>{nothingListed}</Column>}
+        ListFooterComponent={list.data?.shops.length ? null : <Column style={styles.nothing}>{nothingListed}</Column>}
         initialNumToRender={16}
+        // A browser measures every row as empty while another screen covers the list, which would then lose its place.
+        disableVirtualization={Platform.OS === "web"}
         refreshing={manual.refreshing}
         onRefresh={manual.refresh}
         contentContainerStyle={styles.rows}
@@ -84,4 +86,7 @@ export default function Cases({ navigation }: ScreenProps<"Cases">): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.md, paddingTop: space.md, paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  rows: { gap: space.md, paddingTop: space.sm, paddingBottom: space.lg },
+  nothing: { marginTop: space.sm },
+});
