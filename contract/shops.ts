@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import { idSchema, timeSchema } from "./fields";
 import { TEXT_LIMITS } from "./limits";
-import { filledIn, oneLine } from "./text";
+import { filledIn, oneLine, trimBlank } from "./text";
 
 const CHECK_WEIGHTS = [3, 2, 7, 6, 5, 4, 3, 2, 1];
 
@@ -10,8 +10,9 @@ function passesCheckDigit(digits: string): boolean {
   return /^\d{9}$/.test(digits) && sum % 11 === 0;
 }
 
-const orgNumberSchema = z.string().check(
-  z.overwrite((typed) => typed.replace(/\s/g, "")),
+/** Invoices write it as NO 123 456 785 MVA. */
+export const orgNumberSchema = z.string().check(
+  z.overwrite((typed) => trimBlank(typed).replace(/^NO|MVA$|[\s.]/gi, "")),
   z.refine(passesCheckDigit, "invalid_org_number"),
 );
 

@@ -12,7 +12,7 @@ import { caseTable, caseText, type ListedShopCase } from "./casesOutput";
 import { savePhotos, uploadPhotos } from "./casesPhotos";
 import { URL_OPTION } from "./client";
 import { printResult } from "./terminal";
-import { typedDate, typedStatus } from "./typed";
+import { refuseGarbledText, typedDate, typedStatus } from "./typed";
 
 type Flags = ShopFlags & { json?: boolean };
 type FilingFlags = Record<"email" | "reference" | "title" | "description", string> & {
@@ -30,7 +30,7 @@ async function file(flags: Flags & FilingFlags): Promise<void> {
     title,
     description,
     product,
-    purchaseDate: purchased ? typedDate(purchased) : null,
+    purchaseDate: purchased?.trim() ? typedDate(purchased) : null,
   };
   const { client } = onlyShop(await actingShops(flags));
   const earlier = await client.json(casePageSchema, "GET", `/shop/cases?${new URLSearchParams({ reference })}`);
@@ -42,13 +42,14 @@ async function file(flags: Flags & FilingFlags): Promise<void> {
 async function list(flags: Flags & { all?: boolean }): Promise<void> {
   const cases: ListedShopCase[] = [];
   for (const { client, name } of await actingShops(flags)) {
-    let query = "";
+    const path = `/shop/cases?limit=${flags.all ? 1000 : 100}`;
+    let after = "";
     do {
-      const page = await client.json(casePageSchema, "GET", `/shop/cases${query}`);
+      const page = await client.json(casePageSchema, "GET", path + after);
       cases.push(...page.cases.map((row) => ({ ...row, shopName: name })));
-      query = page.cursor ? `?after=${page.cursor}` : "";
-    } while (query && flags.all);
-    if (query) console.error("Older cases are left out. --all lists them too.");
+      after = page.cursor ? `&after=${page.cursor}` : "";
+    } while (after && flags.all);
+    if (after) console.error("Older cases are left out. --all lists them too.");
   }
   printResult(flags, cases, cases.length > 0 ? caseTable(cases) : 'No cases yet. "cases file" files one.');
 }
@@ -81,6 +82,7 @@ async function setStatus(typed: string, words: string[], flags: Flags & { note?:
 
 export function casesCommand(): Command {
   const cases = new Command("cases").description("file, read and answer cases, as a shop");
+  cases.hook("preAction", refuseGarbledText);
   cases
     .command("file")
     .description("file a case for a customer")

@@ -24,11 +24,13 @@ export function onlyShop<Shop extends ActingShop>(shops: Shop[]): Shop {
   throw new Error(`Say which shop with --shop: ${shops.map(({ name }) => name).join(", ")}.`);
 }
 
-/** A reference may look like an id, so both are tried. */
+/** Tries the reference as typed, then in capitals, and then the id, since a reference may look like one. */
 async function casesCalled(client: Client, typed: string): Promise<Case[]> {
-  const query = new URLSearchParams({ reference: typed });
-  const { cases } = await client.json(casePageSchema, "GET", `/shop/cases?${query}`);
-  if (cases.length > 0 || !idSchema.safeParse(typed).success) return cases;
+  for (const reference of new Set([typed, typed.toUpperCase()])) {
+    const { cases } = await client.json(casePageSchema, "GET", `/shop/cases?${new URLSearchParams({ reference })}`);
+    if (cases.length > 0) return cases;
+  }
+  if (!idSchema.safeParse(typed).success) return [];
   try {
     return [await client.json(caseHistorySchema, "GET", `/shop/cases/${typed}`)];
   } catch (error) {

@@ -3,9 +3,11 @@ import { table } from "./terminal";
 
 export type ListedShopCase = Case & { shopName?: string };
 
+const TIME_FORMAT = new Intl.DateTimeFormat("sv-SE", { dateStyle: "short", timeStyle: "short" });
+
 /** The machine's own time, as 2026-12-24 17:05. */
 function localTime(time: string): string {
-  return new Date(time).toLocaleString("sv-SE", { dateStyle: "short", timeStyle: "short" });
+  return TIME_FORMAT.format(Date.parse(time));
 }
 
 /** The margin keeps what people wrote from passing for a line of ours. */

@@ -20,8 +20,12 @@ export class Refused extends Error {
   }
 }
 
-export const SHOP_KEY = { flag: "--key", setting: "SHOP_KEY" };
-export const OPERATOR_TOKEN = { flag: "--token", setting: "OPERATOR_TOKEN" };
+export const SHOP_KEY = { flag: "--key", setting: "SHOP_KEY", source: '"shops add" shows a key.' };
+export const OPERATOR_TOKEN = {
+  flag: "--token",
+  setting: "OPERATOR_TOKEN",
+  source: "A server that was given none keeps its own in secrets.json, in its DATA_DIR.",
+};
 type SecretName = typeof SHOP_KEY;
 
 export const URL_OPTION = ["--url <address>", "the server (default: SERVER_URL, or this machine at PORT)"] as const;
@@ -68,6 +72,8 @@ export async function chooseServer(
   }
   const demo = url === undefined && (await readDemoKeys());
   if (!demo)
-    throw new Error(`Give ${name.flag} or set ${name.setting}. Only the demo, from its own folder, needs neither.`);
+    throw new Error(
+      `Give ${name.flag} or set ${name.setting}. ${name.source} Only the demo, from its own folder, needs neither.`,
+    );
   return { demo };
 }

@@ -10,7 +10,7 @@ import { Command } from "commander";
 import { chooseServer, clientOf, OPERATOR_TOKEN, URL_OPTION, type Client } from "./client";
 import { saveDemoKeys, type DemoKeys } from "./demoKeys";
 import { printResult, table } from "./terminal";
-import { typedShop } from "./typed";
+import { refuseGarbledText, typedOrgNumber, typedShop } from "./typed";
 
 type Flags = { url?: string; token?: string; json?: boolean };
 type Operator = { client: Client; demo?: DemoKeys };
@@ -46,7 +46,7 @@ async function showKey(operator: Operator, flags: Flags, issued: ShopWithKey): P
 
 async function add(name: string, orgNumber: string[], flags: Flags & { newCases: boolean }): Promise<void> {
   const operator = await connect(flags);
-  const shop = { name, orgNumber: orgNumber.join(" "), supportsNewCases: flags.newCases };
+  const shop = { name, orgNumber: typedOrgNumber(orgNumber.join(" ")), supportsNewCases: flags.newCases };
   await showKey(operator, flags, await operator.client.json(shopWithKeySchema, "POST", "/operator/shops", shop));
 }
 
@@ -75,6 +75,7 @@ async function rotateKey(typed: string, flags: Flags): Promise<void> {
 
 export function shopsCommand(): Command {
   const shops = new Command("shops").description("register and change shops, as the operator");
+  shops.hook("preAction", refuseGarbledText);
   shops
     .command("add")
     .description("register a shop and show its key")

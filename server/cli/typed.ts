@@ -1,16 +1,31 @@
 import {
   CASE_STATUSES,
+  orgNumberSchema,
   purchaseDateSchema,
   STATUS_NAMES,
   trimBlank,
   type CaseStatus,
 } from "@complaint-tracker/contract";
+import type { Command } from "commander";
 
 function folded(text: string): string {
   return trimBlank(text)
     .normalize("NFC")
     .toLowerCase()
     .replace(/[\s_-]+/g, " ");
+}
+
+/** Node reads arguments as UTF-8, and leaves U+FFFD where a Latin-1 file or terminal had an æ, ø or å. */
+export function refuseGarbledText(_group: Command, command: Command): void {
+  const garbled = [...command.args, ...Object.values(command.opts())].find((typed) => String(typed).includes("\uFFFD"));
+  if (garbled) throw new Error(`"${garbled}" has a broken character. Give the text as UTF-8. Nothing was sent.`);
+}
+
+export function typedOrgNumber(typed: string): string {
+  const { data } = orgNumberSchema.safeParse(typed);
+  if (data) return data;
+  const hint = /^\d/.test(typed) ? "" : " A name of several words goes in quotes, before the number.";
+  throw new Error(`"${typed}" is not an organisation number: nine digits that end in the right check digit.${hint}`);
 }
 
 /** Takes 24.12.2026, 4.1.26 and 2026-12-24. Slashes are refused, since they leave day and month in doubt. */
@@ -39,8 +54,9 @@ export function typedShop<Shop extends { id: string; name: string; orgNumber?: s
   typed: string,
 ): Shop {
   const wanted = folded(typed);
+  const digits = orgNumberSchema.safeParse(typed).data ?? null;
   const exact = shops.filter(
-    ({ id, name, orgNumber }) => [id, name].map(folded).includes(wanted) || orgNumber === wanted.replaceAll(" ", ""),
+    ({ id, name, orgNumber }) => [id, name].map(folded).includes(wanted) || orgNumber === digits,
   );
   const [shop, ...others] =
     exact.length > 0 ? exact : shops.filter(({ name }) => wanted && folded(name).includes(wanted));
