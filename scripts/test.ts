@@ -1,3 +1,4 @@
+/** Runs the steps named, or else those that need only Node. A failed step does not stop the rest. */
 import { ensureChromium } from "./chromium";
 import { EXPO_ENV, run } from "./run";
 
@@ -28,14 +29,23 @@ const STEPS: Record<string, Step> = {
   browser: () => ensureChromium().then(command("npm run -s test:browser")),
 };
 
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
-if (!chosen.every((name) => name in STEPS)) {
-  console.error(`The steps are: ${Object.keys(STEPS).join(", ")}.`);
+/** The last three need more than Node: PostgreSQL and SeaweedFS, Linux, and the npm registry. */
+const ALL_STEPS: Record<string, Step> = {
+  ...STEPS,
+  services: command("npm run -s test:services -- server/tests"),
+  faults: command("npm run -s faults -- --short"),
+  package: () => ensureChromium().then(command("npm run -s test:package")),
+};
+
+const typed = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
+const chosen = typed.includes("all") ? Object.keys(ALL_STEPS) : typed;
+if (!chosen.every((name) => Object.hasOwn(ALL_STEPS, name))) {
+  console.error(`The steps are: ${Object.keys(ALL_STEPS).join(", ")}, or all.`);
   process.exit(1);
 }
 
 const results: string[] = [];
-for (const [name, step] of Object.entries(STEPS).filter(([name]) => chosen.includes(name))) {
+for (const [name, step] of Object.entries(ALL_STEPS).filter(([name]) => chosen.includes(name))) {
   console.log(`\n── ${name}`);
   const started = Date.now();
   const outcome = await step().then(
