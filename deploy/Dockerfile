@@ -4,7 +4,7 @@ WORKDIR /app
 COPY . .
 RUN npm run build
 # Only what the server needs at run time, at the versions in the lock file.
-RUN rm -rf node_modules && npm ci --omit=dev --workspaces=false --ignore-scripts
+RUN npm pkg delete workspaces devDependencies && rm -rf node_modules && npm install --ignore-scripts --no-audit --no-fund
 
 FROM node:22-bookworm-slim
 WORKDIR /app

@@ -26,6 +26,8 @@ services:
 
   postgres:
     image: postgres:17
+    # An error's detail quotes the row, with its personal data.
+    command: [postgres, -c, log_error_verbosity=terse]
     restart: unless-stopped
     environment:
       POSTGRES_USER: tracker

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
-import manifest from "../../package.json";
+import { description, name, version } from "../../package.json";
 import { casesCommand } from "./cases";
 import { shopsCommand } from "./shops";
 import { printable } from "./terminal";
@@ -15,9 +15,9 @@ const serveCommand = new Command("serve")
     await (await import("./serve")).serve(settings, demo);
   });
 
-await new Command(manifest.name)
-  .description(manifest.description)
-  .version(manifest.version)
+await new Command(name)
+  .description(description)
+  .version(version)
   .addCommand(serveCommand)
   .addCommand(shopsCommand())
   .addCommand(casesCommand())
