@@ -41,12 +41,12 @@ const config: ExpoConfig = {
   slug: "complaint-tracker",
   scheme: "minesaker",
   version: "1.0.0",
-  userInterfaceStyle: "light",
   icon: "./assets/icon.png",
   locales: { en: localised(TEXTS.en), nb: localised(TEXTS.nb), nn: localised(TEXTS.nb), no: localised(TEXTS.nb) },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    userInterfaceStyle: "light",
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },

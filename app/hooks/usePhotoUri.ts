@@ -7,7 +7,7 @@ import { downloadPhoto, type PhotoSize } from "@/services/photoDownloads";
 import { useAccount } from "./useAccount";
 
 /** A sent photo is known by its id alone. One that is still on the device has a state. */
-export type ShownPhoto = { id: string; state?: LocalPhoto["state"] };
+export type ShownPhoto = { id: string } & Partial<LocalPhoto>;
 
 type PhotoUri = { uri: string | undefined; failed: boolean; retry: () => void };
 
@@ -26,13 +26,13 @@ const ON_DEVICE = {
  * Where to find a photo's picture. Until a sent photo has been downloaded, the picture that it had while unsent stands
  * in, so a bubble does not blink as it turns to sent. Originals are never shown: that would decode ten at once.
  */
-export function usePhotoUri({ id, state }: ShownPhoto, size: PhotoSize): PhotoUri {
+export function usePhotoUri({ id, state, file, fault }: ShownPhoto, size: PhotoSize): PhotoUri {
   const { address, http } = useAccount();
   const local = useQuery({
     ...ON_DEVICE,
     queryKey: ["photo", id, "local"],
     queryFn: () => localPhotoUri(address, compressedFile(id)),
-    enabled: state === "ready" || state === "uploaded",
+    enabled: file === compressedFile(id) && fault !== "missing",
   });
   const sent = useQuery({
     ...ON_DEVICE,
@@ -43,7 +43,7 @@ export function usePhotoUri({ id, state }: ShownPhoto, size: PhotoSize): PhotoUr
   });
   const source = state ? local : sent;
   return {
-    uri: sent.data ?? (size === "thumbnail" || state ? local.data : undefined),
+    uri: sent.data ?? (fault !== "missing" && (size === "thumbnail" || state) ? local.data : undefined),
     failed: source.isError,
     retry: () => void source.refetch(),
   };

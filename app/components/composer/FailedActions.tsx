@@ -23,6 +23,8 @@ export function FailedActions({ unsent }: { unsent: Unsent }): ReactElement {
       {retriable && (
         <Button kind="link" small icon="refresh-outline" label={t("common.retry")} onPress={() => void retry(id)} />
       )}
+      {text !== "" && <CopyButton text={text} />}
+      <Button kind="link" small icon="trash-outline" label={t("sending.remove")} onPress={() => setRemoving(true)} />
       {retriable && unusable > 0 && somethingLeft && (
         <Button
           kind="link"
@@ -33,8 +35,6 @@ export function FailedActions({ unsent }: { unsent: Unsent }): ReactElement {
           style={styles.long}
         />
       )}
-      {text !== "" && <CopyButton text={text} />}
-      <Button kind="link" small icon="trash-outline" label={t("sending.remove")} onPress={() => setRemoving(true)} />
       {removing && (
         <Dialog
           danger
@@ -50,6 +50,12 @@ export function FailedActions({ unsent }: { unsent: Unsent }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: space.sm },
+  actions: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: space.xs,
+  },
   long: { maxWidth: "100%" },
 });

@@ -24,22 +24,25 @@ export function SendStatus({ unsent }: { unsent: Unsent }): ReactElement {
   const { tone, icon } = LOOKS[unsent.state];
   const { ink, fill } = tones[tone];
   const failed = unsent.state === "failed";
-  const title = t(failed ? "sending.notSent" : "sending.notSentYet");
-  const detail = stateText(t, unsent);
+  const sending = unsent.state === "sending";
+  const words = stateText(t, unsent);
+  const title = sending ? words : t(failed ? "sending.notSent" : "sending.notSentYet");
   return (
     <View style={[styles.status, { backgroundColor: fill }]}>
-      <Announcement text={`${title}. ${detail}`} urgent={failed} style={styles.words}>
+      <Announcement text={sending ? title : `${title}. ${words}`} urgent={failed} style={styles.words}>
         <View style={styles.title}>
           <Icon name={icon} size={16} color={ink} />
           <Text variant="secondary" weight="semibold" style={[styles.shrinks, { color: ink }]}>
             {title}
           </Text>
         </View>
-        <Text variant="meta" style={{ color: ink }}>
-          {detail}
-        </Text>
+        {!sending && (
+          <Text variant="meta" style={{ color: ink }}>
+            {words}
+          </Text>
+        )}
       </Announcement>
-      {unsent.state === "sending" && unsent.photos.length > 0 && <UploadProgress id={unsent.id} />}
+      {sending && unsent.photos.length > 0 && <UploadProgress id={unsent.id} />}
     </View>
   );
 }

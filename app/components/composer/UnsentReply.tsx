@@ -22,10 +22,12 @@ export function UnsentReply({ unsent }: { unsent: Unsent }): ReactElement {
       caption={`${t("common.you")} · ${when}`}
       body={unsent.text}
       below={
-        <View style={styles.below}>
-          <SendStatus unsent={unsent} />
+        <>
+          <View style={styles.status}>
+            <SendStatus unsent={unsent} />
+          </View>
           {unsent.state === "failed" && <FailedActions unsent={unsent} />}
-        </View>
+        </>
       }
     >
       <PhotoGrid photos={unsent.photos} />
@@ -33,4 +35,4 @@ export function UnsentReply({ unsent }: { unsent: Unsent }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ below: { alignItems: "flex-end", maxWidth: "88%" } });
+const styles = StyleSheet.create({ status: { maxWidth: "88%" } });

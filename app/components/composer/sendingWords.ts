@@ -20,7 +20,9 @@ export function stateText(t: TFunction, { state, reason, photos }: Unsent): stri
   }
   const worded = WORDED_REASONS.find((known) => known === reason);
   const faults = photos.filter(({ fault }) => fault).map((photo) => faultText(t, photo));
-  return !worded && faults.length > 0 ? faults.join(" ") : t(`sending.reason.${worded ?? "other"}`);
+  return !worded && faults.length > 0
+    ? faults.join(" ")
+    : t(`sending.reason.${worded ?? "other"}`, { count: faults.length || 1 });
 }
 
 /** Why a text with this limit cannot be sent. */

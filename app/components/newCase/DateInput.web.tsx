@@ -1,14 +1,20 @@
 import type { CSSProperties, ReactElement, SyntheticEvent } from "react";
-import { StyleSheet } from "react-native";
 import { fieldStyles } from "@/components/common/TextField";
 import type { DateInputProps } from "./dateInputProps";
 import { dayOf } from "./localDay";
 
+const { paddingHorizontal, paddingVertical, ...fieldBox } = fieldStyles.box;
+const BOX: CSSProperties = {
+  ...fieldBox,
+  paddingInline: paddingHorizontal,
+  paddingBlock: paddingVertical,
+  borderStyle: "solid",
+  boxSizing: "border-box",
+  width: "100%",
+  appearance: "none",
+};
+
 export function DateInput({ label, value, errorId, onChange }: DateInputProps): ReactElement {
-  const { paddingHorizontal, paddingVertical, ...box } = StyleSheet.flatten([
-    fieldStyles.box,
-    !!errorId && fieldStyles.invalid,
-  ]);
   // A half-typed date reads as empty and fires no change, so it would be dropped without a word.
   const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void =>
     onChange(input.validity.badInput ? "incomplete" : input.value || null);
@@ -22,17 +28,7 @@ export function DateInput({ label, value, errorId, onChange }: DateInputProps): 
       defaultValue={value ?? ""}
       onChange={report}
       onBlur={report}
-      style={
-        {
-          ...box,
-          paddingInline: paddingHorizontal,
-          paddingBlock: paddingVertical,
-          borderStyle: "solid",
-          boxSizing: "border-box",
-          width: "100%",
-          appearance: "none",
-        } as CSSProperties
-      }
+      style={errorId ? { ...BOX, ...fieldStyles.invalid } : BOX}
     />
   );
 }

@@ -30,7 +30,12 @@ export function PhotoField({ label, draft, picker }: Props): ReactElement {
       <View style={styles.grid}>
         <StagedPhotos photos={draft.photos} side={SIDE} onRemove={draft.removePhoto} />
         {PHOTO_SOURCES.map(({ source, icon }) => (
-          <Tappable key={source} onPress={() => void picker.pick(source)} style={styles.add}>
+          <Tappable
+            key={source}
+            aria-busy={picker.picking === source}
+            onPress={() => void picker.pick(source)}
+            style={styles.add}
+          >
             {picker.picking === source ? (
               <ActivityIndicator color={colors.link} aria-hidden />
             ) : (

@@ -1,36 +1,42 @@
+import type { PixelSize } from "@complaint-tracker/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Tappable } from "@/components/common/Tappable";
-import { colors, radius } from "@/constants/design";
+import { colors, radius, space } from "@/constants/design";
 import { usePhotoUri, type ShownPhoto } from "@/hooks/usePhotoUri";
 import { Picture } from "./Picture";
 
-type Props = { photo: ShownPhoto; number: number; total: number; side: number; onOpen: () => void };
+type Props = { photo: ShownPhoto; number: number; total: number; size: PixelSize; onOpen: () => void };
 
-export function PhotoTile({ photo, number, total, side, onOpen }: Props): ReactElement {
+export function PhotoTile({ photo, number, total, size, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { uri, failed } = usePhotoUri(photo, "thumbnail");
   const compressing = photo.state === "compressing";
   const unusable = photo.state === "failed";
+  const label = compressing ? "preparing" : unusable ? "unusable" : failed && !uri ? "notLoaded" : "numbered";
 
   function content(): ReactElement {
-    if (unusable) return <Icon name="alert-circle-outline" size={28} color={colors.dangerStrong} />;
     if (uri) return <Picture uri={uri} fit="cover" />;
+    if (unusable) return <Icon name="image-outline" size={28} color={colors.secondaryOnTint} />;
     if (failed) return <Icon name="cloud-offline-outline" size={28} color={colors.secondaryOnTint} />;
     return <ActivityIndicator color={colors.link} aria-hidden />;
   }
 
   return (
     <Tappable
-      aria-label={t(`photos.${compressing ? "preparing" : unusable ? "unusable" : "numbered"}`, { number, total })}
+      aria-label={t(`photos.${label}`, { number, total })}
       aria-busy={compressing}
-      disabled={unusable}
       onPress={onOpen}
-      style={[styles.tile, unusable && styles.unusable, { width: side, height: side }]}
+      style={[styles.tile, size]}
     >
       {content()}
+      {unusable && (
+        <View style={styles.badge}>
+          <Icon name="alert-outline" size={16} color={colors.onNavy} />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -43,5 +49,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.hairline,
   },
-  unusable: { backgroundColor: colors.dangerTint },
+  badge: {
+    position: "absolute",
+    top: space.xs,
+    right: space.xs,
+    padding: 3,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.round,
+    backgroundColor: colors.danger,
+  },
 });

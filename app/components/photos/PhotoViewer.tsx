@@ -23,7 +23,9 @@ export function PhotoViewer({ photos: given, first, onClose }: Props): ReactElem
   const insets = useSafeAreaInsets();
   // A photo that leaves a draft while the viewer is open must not shift the pages.
   const [opened] = useState(given);
-  const photos = opened.map((photo) => given.find(({ id }) => id === photo.id) ?? { ...photo, state: "failed" as const });
+  const photos = opened.map(
+    (photo) => given.find(({ id }) => id === photo.id) ?? { ...photo, state: "failed" as const },
+  );
   const total = photos.length;
   const [{ index, scale }, setView] = useState<StageView>({ index: first, scale: 1 });
   const [stage] = useState(() => createStage(total, first, setView));
@@ -59,7 +61,9 @@ export function PhotoViewer({ photos: given, first, onClose }: Props): ReactElem
           )}
         </Animated.View>
       </View>
-      <View style={[styles.overlay, { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.gutter }]}>
+      <View
+        style={[styles.overlay, { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.gutter }]}
+      >
         <View style={styles.top}>
           <Announcement text={labelOf(index)} style={[styles.island, styles.counter]}>
             <Text variant="secondary" weight="semibold" color="onNavy">

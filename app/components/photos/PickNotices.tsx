@@ -57,7 +57,15 @@ export function PickNotices({ draft, picker: { report, clearReport } }: Props): 
   );
 }
 
-function DismissibleNotice({ tone, text, onDismiss }: { tone: Tone; text: string; onDismiss: () => void }): ReactElement {
+function DismissibleNotice({
+  tone,
+  text,
+  onDismiss,
+}: {
+  tone: Tone;
+  text: string;
+  onDismiss: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View>

@@ -9,7 +9,9 @@ export function Picture({ uri, fit, onSize }: PictureProps): ReactElement {
       alt=""
       src={uri}
       draggable={false}
-      onLoad={({ currentTarget }) => onSize?.({ width: currentTarget.naturalWidth, height: currentTarget.naturalHeight })}
+      onLoad={({ currentTarget }) =>
+        onSize?.({ width: currentTarget.naturalWidth, height: currentTarget.naturalHeight })
+      }
       style={{ position: "absolute", inset: 0, width: "100%", height: "100%", objectFit: fit }}
     />
   );

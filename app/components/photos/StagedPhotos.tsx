@@ -18,7 +18,13 @@ export function StagedPhotos({ photos, side, onRemove }: Props): ReactElement {
     <>
       {photos.map((photo, index) => (
         <View key={photo.id}>
-          <PhotoTile photo={photo} number={index + 1} total={photos.length} side={side} onOpen={() => setOpened(index)} />
+          <PhotoTile
+            photo={photo}
+            number={index + 1}
+            total={photos.length}
+            size={{ width: side, height: side }}
+            onOpen={() => setOpened(index)}
+          />
           <Tappable
             aria-label={t("photos.remove", { number: index + 1 })}
             onPress={() => onRemove(photo.id)}

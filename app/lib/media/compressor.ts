@@ -37,5 +37,7 @@ export async function compressed(original: File): Promise<string> {
     return (await image.saveAsync({ format: formatFor(original), compress: jpegQuality })).uri;
   } finally {
     for (const native of held) native.release();
+    // The loader keeps a copy of what it opens, GPS tags and all. Nothing else of ours is in that cache.
+    await Image.clearDiskCache();
   }
 }

@@ -9,6 +9,8 @@ const fresh = () => ({
   /** The most that were held as a decode began: 0 when each photo is let go before the next. */
   mostHeldAtDecode: 0,
   mostPixels: 0,
+  /** When set, a saved image is padded to this size. */
+  savedBytes: undefined,
   /** Decodes wait for this. */
   gate: Promise.resolve(),
 });

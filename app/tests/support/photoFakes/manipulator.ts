@@ -1,7 +1,7 @@
 // expo-image-manipulator. Like the real one it enlarges, stretches, and turns transparency black in a JPEG.
 import { randomUUID } from "node:crypto";
 import { native } from "../process";
-import { decode, fromPixels, SharedObject, toPixels } from "./bitmaps";
+import { bitmaps, decode, fromPixels, SharedObject, toPixels } from "./bitmaps";
 import { writeCacheFile } from "./fileSystem";
 
 export const SaveFormat = { JPEG: "jpeg", PNG: "png", WEBP: "webp" };
@@ -15,7 +15,8 @@ class Rendered extends SharedObject {
     return native(async () => {
       this.demandHeld();
       const image = fromPixels(this.pixels).toFormat(format, { quality: compress * 100 });
-      const uri = writeCacheFile("ImageManipulator", `${randomUUID()}.${format}`, await image.toBuffer());
+      const bytes = Buffer.concat([await image.toBuffer()], bitmaps.savedBytes);
+      const uri = writeCacheFile("ImageManipulator", `${randomUUID()}.${format}`, bytes);
       return { uri, width: this.width, height: this.height };
     });
   }
