@@ -1,8 +1,9 @@
-import { CODE_LIMITS, codeGuessSchema, type CodeGuess } from "@complaint-tracker/contract";
+import { CODE_LIMITS, codeGuessSchema, type CodeGuess, type Session } from "@complaint-tracker/contract";
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { asFailure, type RequestFailure } from "@/lib/api/failure";
+import { asFailure, RequestFailure } from "@/lib/api/failure";
 import { newPendingCode, type PendingCode } from "@/lib/auth/pendingCode";
 import { codeAfterEdit } from "@/lib/auth/typedCode";
 import { askForCode, redeemCode } from "@/services/signIn";
@@ -20,6 +21,8 @@ type CodeForm = {
   wrongGuess: WrongGuess | null;
   /** A failure that says nothing about the code, and used no attempt. */
   checkFailure: RequestFailure | null;
+  /** The code was right, but the device could not store the session. */
+  notStored: boolean;
   resend: () => void;
   resendStatus: "idle" | "pending" | "success" | "error";
   resendFailure: RequestFailure | null;
@@ -35,17 +38,22 @@ export function useCodeForm({ address }: PendingCode): CodeForm {
     defaultValues: { email: address, code: "" },
   });
 
+  // A code works once, so the next try takes the same session if the device could not store it.
+  const granted = useRef<Session>(null);
   const check = useMutation({
-    mutationFn: async (guess: CodeGuess) => session.begin(address, await redeemCode(http, { ...guess, language })),
+    mutationFn: async (guess: CodeGuess) => {
+      granted.current ??= await redeemCode(http, { ...guess, language });
+      await session.begin(address, granted.current);
+    },
     onMutate: () => void (request.isSuccess && request.reset()),
-    onError: (error) => {
+    onError: (error, { code }) => {
       const verdict = asFailure(error).problem?.code;
       if (verdict === "code_locked") pendingCodes.amend({ locked: true });
       if (verdict === "code_expired") pendingCodes.amend({ valid: { since: Date.now(), seconds: 0 } });
-      if (verdict && VERDICTS.includes(verdict)) form.setValue("code", "");
+      if (verdict && VERDICTS.includes(verdict) && form.getValues("code") === code) form.setValue("code", "");
     },
   });
-  const failure = check.error && asFailure(check.error);
+  const failure = check.error instanceof RequestFailure ? check.error : null;
   const attemptsLeft = failure?.problem?.attemptsLeft;
   const wrongGuess = attemptsLeft && check.variables ? { code: check.variables.code, attemptsLeft } : null;
 
@@ -85,6 +93,7 @@ export function useCodeForm({ address }: PendingCode): CodeForm {
     checking: check.isPending,
     wrongGuess,
     checkFailure: VERDICTS.includes(failure?.problem?.code ?? "") ? null : failure,
+    notStored: check.isError && !failure,
     resend: useOneAtATime(request.mutateAsync),
     resendStatus: request.status,
     resendFailure: request.error && asFailure(request.error),

@@ -12,6 +12,8 @@ import { useLanguage, useRuntime } from "./useRuntime";
 
 type EmailForm = {
   form: UseFormReturn<CodeRequest>;
+  /** What was said of the last address no longer holds for a new one. */
+  edit: (text: string) => void;
   submit: () => void;
   sending: boolean;
   failure: RequestFailure | null;
@@ -30,6 +32,7 @@ export function useEmailForm(): EmailForm {
   const form = useForm({
     resolver: standardSchemaResolver(codeRequestSchema),
     defaultValues: { email: readableEmail(startingAddress) },
+    reValidateMode: "onSubmit",
   });
   const request = useMutation({
     mutationFn: (email: string) => askForCode(http, { email, language }),
@@ -37,11 +40,18 @@ export function useEmailForm(): EmailForm {
   });
   const submit = useOneAtATime(form.handleSubmit(({ email }) => request.mutateAsync(email)));
 
+  function edit(text: string): void {
+    form.setValue("email", text);
+    form.clearErrors("email");
+    if (request.isError) request.reset();
+  }
+
   const failure = request.error && asFailure(request.error);
   const limited = failure?.status === 429 ? request.variables : undefined;
   const waits = { expiresInSeconds: CODE_LIMITS.validSeconds, resendInSeconds: failure?.retryAfterSeconds ?? 0 };
   return {
     form,
+    edit,
     submit,
     sending: request.isPending,
     failure,

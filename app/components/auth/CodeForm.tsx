@@ -1,3 +1,4 @@
+import { CODE_LIMITS } from "@complaint-tracker/contract";
 import { useEffect, type ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -11,11 +12,12 @@ import { fonts } from "@/constants/fonts";
 import { useCodeForm } from "@/hooks/useCodeForm";
 import { useSecondsLeft } from "@/hooks/useSecondsLeft";
 import type { PendingCode } from "@/lib/auth/pendingCode";
+import { SignInFields } from "./SignInFrame";
 import { failureInWords, waitInWords } from "./wording";
 
 export function CodeForm({ pending }: { pending: PendingCode }): ReactElement {
   const { t } = useTranslation();
-  const { form, edit, submit, checking, wrongGuess, checkFailure, resend, resendStatus, resendFailure } =
+  const { form, edit, submit, checking, wrongGuess, checkFailure, notStored, resend, resendStatus, resendFailure } =
     useCodeForm(pending);
   const { locked } = pending;
   const expired = useSecondsLeft(pending.valid) === 0;
@@ -35,7 +37,7 @@ export function CodeForm({ pending }: { pending: PendingCode }): ReactElement {
   }
 
   return (
-    <>
+    <SignInFields>
       <Controller
         control={form.control}
         name="code"
@@ -48,6 +50,8 @@ export function CodeForm({ pending }: { pending: PendingCode }): ReactElement {
             onChangeText={edit}
             onSubmitEditing={submit}
             editable={!locked}
+            icon={locked ? "lock-closed-outline" : undefined}
+            placeholder={locked ? undefined : "·".repeat(CODE_LIMITS.digits)}
             autoFocus
             inputMode="numeric"
             // On Android, "one-time-code" means a code by SMS. There is no maxLength, which would cut a paste short.
@@ -59,14 +63,15 @@ export function CodeForm({ pending }: { pending: PendingCode }): ReactElement {
         )}
       />
       {checkFailure && <Notice tone="danger" text={failureInWords(t, checkFailure, "tooManyRequests")} />}
-      {(!needsNewCode || checking || checkFailure) && (
+      {notStored && <Notice tone="danger" text={t("signIn.notStored")} />}
+      {(!needsNewCode || checking || checkFailure || notStored) && (
         <Button kind="signIn" label={t("signIn.confirm")} busy={checking} onPress={submit} />
       )}
       {resendStatus === "success" && !needsNewCode && <Notice icon="mail-outline" text={t("signIn.resent")} />}
-      {resendFailure && !(resendFailure.status === 429 && resendWait === 0) && (
-        <Notice tone="danger" text={failureInWords(t, resendFailure, "tooManyCodes")} />
-      )}
-      <View style={needsNewCode && styles.mainAction}>
+      {resendFailure?.status === 429
+        ? resendWait > 0 && <Notice tone="warning" icon="time-outline" text={t("signIn.noMoreCodes")} />
+        : resendFailure && <Notice tone="danger" text={failureInWords(t, resendFailure, "tooManyCodes")} />}
+      <View>
         <Button
           kind={needsNewCode ? "signIn" : "link"}
           small={!needsNewCode}
@@ -77,17 +82,19 @@ export function CodeForm({ pending }: { pending: PendingCode }): ReactElement {
           onPress={resend}
         />
         {resendWait > 0 && (
-          <Text variant="secondary" centered>
+          <Text variant="secondary" centered style={needsNewCode ? styles.underButton : styles.underLink}>
             {t("signIn.resendIn", { wait: waitInWords(t, resendWait) })}
           </Text>
         )}
       </View>
-    </>
+    </SignInFields>
   );
 }
 
 const styles = StyleSheet.create({
   digits: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: 8, textAlign: "center" },
   locked: { backgroundColor: colors.hairline },
-  mainAction: { gap: space.sm },
+  underButton: { marginTop: space.sm },
+  // Reaches into the empty foot of the link's target.
+  underLink: { marginTop: -space.sm },
 });

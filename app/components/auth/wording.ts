@@ -3,11 +3,17 @@ import type { TFunction } from "i18next";
 import type { RequestFailure } from "@/lib/api/failure";
 
 export function waitInWords(t: TFunction, seconds: number): string {
-  return seconds > 60 ? t("signIn.minutes", { count: Math.ceil(seconds / 60) }) : t("signIn.seconds", { count: seconds });
+  return seconds > 60
+    ? t("signIn.minutes", { count: Math.ceil(seconds / 60) })
+    : t("signIn.seconds", { count: seconds });
 }
 
 /** `limit` is what a 429 means for the request that failed. */
-export function failureInWords(t: TFunction, failure: RequestFailure, limit: "tooManyCodes" | "tooManyRequests"): string {
+export function failureInWords(
+  t: TFunction,
+  failure: RequestFailure,
+  limit: "tooManyCodes" | "tooManyRequests",
+): string {
   if (failure.kind === "unreachable") return t("common.needsConnection");
   if (failure.problem?.code === "mail_unavailable") return t("signIn.mailUnavailable");
   if (failure.status !== 429) return t("common.wentWrong");

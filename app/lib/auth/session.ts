@@ -52,6 +52,8 @@ export function createDeviceSession({ link, storage, vault, now, erase }: Sessio
   let keeper: TokenKeeper | undefined;
   let cleaning: Promise<unknown> = Promise.resolve();
 
+  const currentAddress = (): string | null => store.getState().account?.address ?? null;
+
   function switchTo(address: string | null, ended: SessionState["ended"] = null): void {
     keeper?.close();
     store.setState({ account: address === null ? null : openAccount(address), ended });
@@ -114,17 +116,24 @@ export function createDeviceSession({ link, storage, vault, now, erase }: Sessio
   }
 
   async function begin(address: string, session: Session): Promise<void> {
+    // Another tab may have signed this one in meanwhile.
+    if (currentAddress() !== address) switchTo(null, store.getState().ended);
     await cleaning;
     const others = (await signIns.readAll()).filter((record) => record.address !== address && !record.ending);
     await Promise.all(others.map((other) => forget({ ...other, ending: "expired" })));
     await signIns.write(address, { address });
     await vault.write(tokensOf(address, session, now()));
-    switchTo(address);
+    if (currentAddress() !== address) switchTo(address);
   }
 
   async function followOtherTab(): Promise<void> {
-    const address = (await vault.read())?.address ?? null;
-    if (address !== (store.getState().account?.address ?? null)) switchTo(address);
+    const [before, address] = [currentAddress(), (await vault.read())?.address ?? null];
+    if (address === currentAddress()) return;
+    switchTo(address);
+    if (before === null || address !== null) return;
+    // The other tab erases too, but this one may have stored something since.
+    const ending = signIns.read(before).then((record) => record?.ending ?? "expired");
+    cleaning = Promise.allSettled([cleaning, ending.then((how) => erase(before, { keepUnsent: how === "expired" }))]);
   }
 
   function watch(): () => void {

@@ -7,7 +7,7 @@ import { CodeForm } from "@/components/auth/CodeForm";
 import { CodeHelp } from "@/components/auth/CodeHelp";
 import { EmailSuggestion } from "@/components/auth/EmailSuggestion";
 import { RingedMark } from "@/components/auth/RingedMark";
-import { SignInFrame, useIsWide } from "@/components/auth/SignInFrame";
+import { Headroom, SignInFrame, useIsWide } from "@/components/auth/SignInFrame";
 import { Button } from "@/components/common/Button";
 import { cardStyles } from "@/components/common/Card";
 import { Text } from "@/components/common/Text";
@@ -34,8 +34,9 @@ export default function CodeEntry(): ReactElement | null {
   return (
     <SignInFrame>
       <View style={styles.middle}>
+        <Headroom />
         <RingedMark size={72} />
-        <View style={[!wide && cardStyles.card, styles.form]}>
+        <View style={[!wide && [cardStyles.card, styles.card], styles.form]}>
           <View style={styles.intro}>
             <Text variant="title" heading={1} color="navy" centered>
               {t("signIn.codeTitle")}
@@ -65,7 +66,8 @@ export default function CodeEntry(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: "center", gap: space.gutter },
-  form: { gap: space.md },
-  intro: { gap: space.xs },
+  middle: { flexGrow: 1, gap: space.gutter },
+  card: { padding: space.section, paddingBottom: space.sm },
+  form: { gap: space.xs },
+  intro: { gap: space.xs, marginBottom: space.md },
 });

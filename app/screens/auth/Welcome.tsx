@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmailForm } from "@/components/auth/EmailForm";
 import { RingedMark } from "@/components/auth/RingedMark";
-import { SignInFrame } from "@/components/auth/SignInFrame";
+import { Headroom, SignInFrame } from "@/components/auth/SignInFrame";
 import { LanguageChips } from "@/components/common/LanguageChips";
 import { Text } from "@/components/common/Text";
 import { space } from "@/constants/design";
@@ -18,6 +18,7 @@ export default function Welcome(): ReactElement {
         <LanguageChips value={language} onChange={chooseLanguage} />
       </View>
       <View style={styles.middle}>
+        <Headroom />
         <RingedMark size={108} />
         <View style={styles.intro}>
           <Text variant="display" heading={1} color="navy" centered>
@@ -39,6 +40,6 @@ export default function Welcome(): ReactElement {
 
 const styles = StyleSheet.create({
   languages: { alignItems: "flex-end" },
-  middle: { flexGrow: 1, justifyContent: "center", gap: space.gutter },
+  middle: { flexGrow: 1, gap: space.gutter },
   intro: { gap: space.xs, marginBottom: space.sm },
 });

@@ -1,7 +1,8 @@
 import { STAND_IN_CODE } from "@complaint-tracker/stand-in/constants";
 import NetInfo from "@react-native-community/netinfo";
-import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { hideAsync } from "expo-splash-screen";
+import { Modal } from "react-native";
 import App from "@/App";
 import { announceAppState, announceNetwork } from "./deviceFakes";
 import { dropRequests, timeOutRequests } from "./network";
@@ -40,6 +41,11 @@ export async function relaunchApp() {
 /** Waits for the button, and presses it. */
 export async function press(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+/** Waits for the open dialog's button, and presses it. */
+export async function confirm(name) {
+  fireEvent.press(await waitFor(() => within(screen.UNSAFE_getByType(Modal)).getByRole("button", { name })));
 }
 
 /** Waits for the field, and replaces its text as a paste would. */
