@@ -23,6 +23,7 @@ export type Deliver = (item: Outgoing, attempt: Attempt) => Promise<void>;
 
 export function createDelivery(parts: OutboxParts, store: OutboxStore, records: Records): Deliver {
   const { clock, files, transport } = parts;
+  const link = { moves: 0 };
 
   function whenCompressed(itemId: string, photoId: string, signal: AbortSignal): Promise<OutgoingPhoto> {
     return new Promise((resolve, reject) => {
@@ -58,7 +59,7 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
     }
     const file = await files.formPart(compressedFile(photoId));
     try {
-      const uploaded = await unlessStalled({ clock, ...attempt }, (signal, moved) =>
+      const uploaded = await unlessStalled({ clock, link, ...attempt }, (signal, moved) =>
         transport.upload({ caseId, id: photoId, file }, signal, (bytesSent) => {
           moved(bytesSent);
           if (bytesSent > 0 && !signal.aborted) onShare(Math.min(1, bytesSent / size));
@@ -108,7 +109,7 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
 
   async function fileCase(item: Outgoing, shopId: string, attempt: Attempt): Promise<void> {
     const { id, caseId, text, product, purchaseDate } = item;
-    const filed = await unlessStalled({ clock, ...attempt }, (signal) =>
+    const filed = await unlessStalled({ clock, link, ...attempt }, (signal) =>
       transport.fileCase({ id: caseId, shopId, description: text, product, purchaseDate }, signal),
     );
     await records.settle(id, { filed }, (rest) =>
@@ -123,7 +124,7 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
     // The last moment at which Remove, in any tab, keeps the reply from the shop.
     if (staged.length > 0) await records.refresh(id);
     try {
-      const message = await unlessStalled({ clock, ...attempt }, (signal) =>
+      const message = await unlessStalled({ clock, link, ...attempt }, (signal) =>
         transport.reply(caseId, { id, body: text, attachmentIds }, signal),
       );
       const attachments = staged.map((attachment) => ({ ...attachment, messageId: id }));

@@ -141,6 +141,17 @@ describe("a stall", () => {
     expect(await world.received()).toEqual([{ text: "Henger", photos: [1] }]);
   });
 
+  test("is not declared on a request that may be waiting for a connection, until the others stop moving", async () => {
+    network.bytesPerMs = 8;
+    await world.send("Tregt bilde", [1], await otherCase());
+    world.fail("hang", "messages", 1);
+    await world.send("Venter");
+    await clock.until(() => network.requests.some(({ aborted }) => aborted));
+    expect(network.requests.find(({ kind }) => kind === "attachments").status).toBe(201);
+    await world.untilSent();
+    expect(await world.receivedTexts()).toEqual(["Venter"]);
+  });
+
   test("five times over fails the reply", async () => {
     world.fail("hang");
     await world.send("Hei", [1]);

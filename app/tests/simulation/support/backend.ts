@@ -1,16 +1,15 @@
 import { discardStagedPhotos } from "@complaint-tracker/server/photos/attachments";
-import { startStandIn } from "@complaint-tracker/stand-in";
+import { startTestServer } from "@complaint-tracker/server/tests/support/testServer";
 import { STAND_IN_CODE } from "@complaint-tracker/stand-in/constants";
-import { driveApi, succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
+import { succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
 import sharp from "sharp";
 
 const MOST_PHOTOS = 40;
 
 /** The stand-in with one shop, called with no socket in between. Photo number n is a JPEG n pixels wide. */
 export async function startBackend() {
-  const standIn = await startStandIn({ log: { write: () => {} } });
-  const api = driveApi(standIn.url);
-  const shop = await api.addShop();
+  const standIn = await startTestServer({ log: { write: () => {} } });
+  const shop = await standIn.addShop();
   const jpegs = await Promise.all(
     Array.from({ length: MOST_PHOTOS }, (_, index) =>
       sharp({ create: { width: index + 1, height: 1, channels: 3, background: "grey" } })
@@ -31,7 +30,6 @@ export async function startBackend() {
   let references = 0;
 
   return {
-    api,
     shopId: shop.id,
     call,
     asShop,
