@@ -17,8 +17,8 @@ export async function detectLanguage(text: string): Promise<string> {
   const { language, getScores, isReliable } = eld.detect(text);
   const scores = getScores();
   const leads = (scores[language] ?? 0) - (scores.no ?? 0) >= CLEAR_LEAD;
-  // A word or two is never reliable, but is believed where it is English or in another alphabet.
-  const believable = isReliable() || language === "en" || !/\p{Script=Latin}/u.test(text);
+  // A word or two is never reliable, but is believed where it is in another alphabet.
+  const believable = isReliable() || !/\p{Script=Latin}/u.test(text);
   const shortNeighbour = NEIGHBOURS.includes(language) && text.length < SHORT_TEXT;
   return leads && believable && !shortNeighbour ? (ENGINE_CODES[language] ?? language) : NORWEGIAN;
 }

@@ -8,6 +8,8 @@ const MESSAGES = {
     "Hei",
     "Ja",
     "Sendt",
+    "For sent",
+    "Service",
     "Bare hyggelig",
     "God helg!",
     "Mottatt, takk",

@@ -52,7 +52,7 @@ test("a translation is kept for each message and language, for every instance, a
 test("markup, quotes, emoji and line breaks go to the engine and back as text", async () => {
   const text = `Vi har mottatt saken din og ser på den nå.\n\n${AWKWARD_TEXT}`;
   const id = await shopWrites(text);
-  for (const _source of ["engine", "cache"]) expect((await translate(id)).text).toBe(`[nb>de] ${text}`);
+  for (const answer of [await translate(id), await translate(id)]) expect(answer.text).toBe(`[nb>de] ${text}`);
   expect(engine.requests).toHaveLength(1);
 });
 
