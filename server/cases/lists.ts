@@ -1,20 +1,21 @@
 import { idSchema, referenceSchema, type CaseList, type CasePage } from "@complaint-tracker/contract";
 import { and, desc, eq, gt, sql } from "drizzle-orm";
 import * as z from "zod/mini";
+import { oncePerDatabase } from "../db/prepared";
 import { cases, messages, readMarks, shops, statusEvents } from "../db/schema/cases";
 import type { Consumer, ShopCaller } from "../http/access";
 import type { Parts } from "../parts";
 import { reachableBy } from "./lookup";
 import { caseView, shopColumns } from "./views";
 
-export async function listConsumerCases(consumer: Consumer, { db }: Parts): Promise<CaseList> {
+const casesOfConsumer = oncePerDatabase((db) => {
   const readUpTo = sql`coalesce(${readMarks.at}, '-infinity')`;
   const unreadMessages = db.$count(
     messages,
     and(eq(messages.caseId, cases.id), eq(messages.author, "shop"), gt(messages.createdAt, readUpTo)),
   );
   const unreadEvents = db.$count(statusEvents, and(eq(statusEvents.caseId, cases.id), gt(statusEvents.at, readUpTo)));
-  const rows = await db
+  return db
     .select({
       row: cases,
       shop: shopColumns,
@@ -23,10 +24,14 @@ export async function listConsumerCases(consumer: Consumer, { db }: Parts): Prom
     })
     .from(cases)
     .innerJoin(shops, eq(shops.id, cases.shopId))
-    .leftJoin(readMarks, and(eq(readMarks.userId, consumer.id), eq(readMarks.caseId, cases.id)))
-    .where(reachableBy(consumer))
-    .orderBy(desc(cases.updatedAt), cases.id);
+    .leftJoin(readMarks, and(eq(readMarks.userId, sql.placeholder("id")), eq(readMarks.caseId, cases.id)))
+    .where(reachableBy({ kind: "consumer", email: sql.placeholder("email") }))
+    .orderBy(desc(cases.updatedAt), cases.id)
+    .prepare("cases_of_consumer");
+});
 
+export async function listConsumerCases(consumer: Consumer, { db }: Parts): Promise<CaseList> {
+  const rows = await casesOfConsumer(db).execute(consumer);
   const groups = new Map<string, CaseList["shops"][number]>();
   for (const { row, shop, readAt, unreadCount } of rows) {
     const group = groups.get(shop.id) ?? { ...shop, cases: [] };

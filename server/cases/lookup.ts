@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, type Placeholder, type SQL } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { cases } from "../db/schema/cases";
 import { users, type UserRow } from "../db/schema/users";
@@ -7,8 +7,11 @@ import { notFound, Refusal } from "../http/refusal";
 
 export type CaseRow = typeof cases.$inferSelect;
 
+/** A party, or its place in a prepared query. */
+export type Reacher = { kind: "shop"; id: string | Placeholder } | { kind: "consumer"; email: string | Placeholder };
+
 /** The one rule of who reaches a case: the shop that owns it, and whoever signs in with its address. */
-export function reachableBy(party: Party): SQL {
+export function reachableBy(party: Reacher): SQL {
   return party.kind === "shop" ? eq(cases.shopId, party.id) : eq(cases.customerEmail, party.email);
 }
 

@@ -1,17 +1,15 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { readMarks } from "../db/schema/cases";
-import { unauthenticated, type Consumer, type Party } from "../http/access";
+import { unauthenticated, type Consumer } from "../http/access";
 import type { Parts } from "../parts";
 import { holdSignIn, lockCase } from "./lookup";
 
-/** A read mark is the consumer's own: to a shop there is none. */
-export async function lastReadAt(party: Party, db: Database, caseId: string): Promise<Date | null> {
-  if (party.kind === "shop") return null;
+export async function lastReadAt(consumer: Consumer, db: Database, caseId: string): Promise<Date | null> {
   const [mark] = await db
     .select({ at: readMarks.at })
     .from(readMarks)
-    .where(and(eq(readMarks.userId, party.id), eq(readMarks.caseId, caseId)));
+    .where(and(eq(readMarks.userId, consumer.id), eq(readMarks.caseId, caseId)));
   return mark?.at ?? null;
 }
 

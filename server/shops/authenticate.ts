@@ -1,14 +1,20 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { oncePerDatabase } from "../db/prepared";
 import { shops } from "../db/schema/cases";
 import type { ShopCaller } from "../http/access";
 import { digestOf, sameSecret } from "../http/secrets";
 import type { Parts } from "../parts";
 
-export async function authenticateShop({ db }: Parts, key: string): Promise<ShopCaller | null> {
-  const [shop] = await db
+const shopOfKey = oncePerDatabase((db) =>
+  db
     .select({ id: shops.id })
     .from(shops)
-    .where(eq(shops.keyHash, digestOf(key)));
+    .where(eq(shops.keyHash, sql.placeholder("keyHash")))
+    .prepare("shop_of_key"),
+);
+
+export async function authenticateShop({ db }: Parts, key: string): Promise<ShopCaller | null> {
+  const [shop] = await shopOfKey(db).execute({ keyHash: digestOf(key) });
   return shop ? { kind: "shop", id: shop.id } : null;
 }
 
