@@ -1,5 +1,5 @@
 import type { ListedCase } from "@complaint-tracker/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { cardStyles } from "@/components/common/Card";
@@ -9,20 +9,24 @@ import { Text } from "@/components/common/Text";
 import { colors, radius, space, tones } from "@/constants/design";
 import { useLanguage } from "@/hooks/useRuntime";
 import { dayAndTime } from "@/lib/dates";
-import type { Unsent } from "@/lib/outbox/views";
 import { StatusPill } from "./StatusPill";
 
-type Props = { listed: ListedCase; unsent: Unsent[]; onOpen: () => void };
+type Props = {
+  listed: ListedCase;
+  /** How many replies the shop does not have, and how many of those have failed. */
+  unsent: number;
+  failed: number;
+  onOpen: (caseId: string) => void;
+};
 
-export function CaseRow({ listed, unsent, onOpen }: Props): ReactElement {
+export const CaseRow = memo(function CaseRow({ listed, unsent, failed, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { title, reference, status, updatedAt, unreadCount } = listed;
-  const failed = unsent.filter(({ state }) => state === "failed").length;
+  const { id, title, reference, status, updatedAt, unreadCount } = listed;
   const { ink } = failed ? tones.danger : tones.warning;
 
   return (
-    <Tappable onPress={onOpen} style={[cardStyles.card, styles.card]}>
+    <Tappable onPress={() => onOpen(id)} style={[cardStyles.card, styles.card]}>
       <View style={styles.top}>
         <View style={styles.fill}>
           <Text variant="cardTitle" numberOfLines={2}>
@@ -40,17 +44,17 @@ export function CaseRow({ listed, unsent, onOpen }: Props): ReactElement {
         <StatusPill status={status} />
         <Text variant="meta">{dayAndTime(updatedAt, language)}</Text>
       </View>
-      {unsent.length > 0 && (
+      {unsent > 0 && (
         <View style={styles.unsent}>
           <Icon name={failed ? "alert-circle-outline" : "cloud-upload-outline"} size={16} color={ink} />
           <Text variant="secondary" weight="medium" style={[styles.fill, { color: ink }]}>
-            {failed ? t("cases.failed", { count: failed }) : t("cases.waiting", { count: unsent.length })}
+            {failed ? t("cases.failed", { count: failed }) : t("cases.waiting", { count: unsent })}
           </Text>
         </View>
       )}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14 },

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { useReadMark } from "@/hooks/useReadMark";
-import { timelineOf } from "@/lib/cases/timeline";
+import { stretchStart, timelineOf } from "@/lib/cases/timeline";
 import { TimelineItem } from "./TimelineItem";
 
 const AT_FIRST = 30;
@@ -22,7 +22,7 @@ export function History({ history, beforeEarlier }: Props): ReactElement {
   const [wanted, setWanted] = useState(AT_FIRST);
   useReadMark(history);
   // A few arrivals push nothing off the top. Hundreds, on top of an old copy, do.
-  const hidden = Math.max(0, Math.max(lengthAtOpening, entries.length - AT_FIRST) - wanted);
+  const hidden = stretchStart(entries, Math.max(lengthAtOpening, entries.length - AT_FIRST), wanted);
 
   function showEarlier(): void {
     beforeEarlier();

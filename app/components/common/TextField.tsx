@@ -56,13 +56,14 @@ export const fieldStyles = StyleSheet.create({
     paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: colors.fieldEdge,
+    outlineColor: colors.link,
     borderRadius: radius.field,
     backgroundColor: colors.field,
     color: colors.strong,
     fontFamily: fonts.regular,
     fontSize: 16,
   },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 });
 
 const styles = StyleSheet.create({

@@ -17,8 +17,13 @@ export function eraseCache(storage: KeyValue): Promise<void> {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // An unreachable server needs no retry here: every query on screen is fetched again when it is back.
-      queries: { gcTime: Infinity, retry: (failures, error) => failures < 1 && asFailure(error).kind === "busy" },
+      queries: {
+        gcTime: Infinity,
+        // Stale at any age, also after the clock was set back.
+        staleTime: -Infinity,
+        // An unreachable server needs no retry here: every query on screen is fetched again when it is back.
+        retry: (failures, error) => failures < 1 && asFailure(error).kind === "busy",
+      },
       mutations: { gcTime: 0, networkMode: "always" },
     },
   });

@@ -8,7 +8,7 @@ export function casesIn(list: CaseList): ListedCase[] {
 
 export type ListRow = { key: string } & (
   | { kind: "shop"; shop: Shop; count: number }
-  | { kind: "case"; listed: ListedCase; unsent: Unsent[] }
+  | { kind: "case"; listed: ListedCase; unsent: number; failed: number }
   | { kind: "unfiled"; unsent: Unsent }
   | { kind: "stranded"; unsent: Unsent }
 );
@@ -36,12 +36,11 @@ export function listRows(list: CaseList, unsent: Unsent[]): ListRow[] {
         .filter(({ newCase }) => newCase?.shopId === shop.id)
         .reverse()
         .map((item): ListRow => ({ kind: "unfiled", key: item.caseId, unsent: item })),
-      ...cases.map((listed): ListRow => ({
-        kind: "case",
-        key: listed.id,
-        listed,
-        unsent: unsent.filter(({ caseId }) => caseId === listed.id),
-      })),
+      ...cases.map((listed): ListRow => {
+        const own = unsent.filter(({ caseId }) => caseId === listed.id);
+        const failed = own.filter(({ state }) => state === "failed").length;
+        return { kind: "case", key: listed.id, listed, unsent: own.length, failed };
+      }),
     ]),
   ];
 }

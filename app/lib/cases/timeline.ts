@@ -29,6 +29,16 @@ export function timelineOf({ id, createdAt, messages, statusEvents, attachments 
   return [{ kind: "filed", id: `filed-${id}`, at: createdAt, current: statusEvents.length === 0 }, ...entries];
 }
 
+/** Where the stretch that ends before `end` starts, when it has room for so many entries and each photo counts as one. */
+export function stretchStart(entries: TimelineEntry[], end: number, room: number): number {
+  let start = end;
+  for (let used = 0; start > 0 && used < room;) {
+    const entry = entries[--start];
+    used += (entry?.kind === "message" && entry.photos.length) || 1;
+  }
+  return start;
+}
+
 /** The time of the shop's newest message or status change, unless the user has read it. */
 export function newestUnreadAt({ messages, statusEvents, lastReadAt }: CaseHistory): string | undefined {
   return messages

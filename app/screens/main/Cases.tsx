@@ -1,5 +1,5 @@
 import { readableEmail } from "@complaint-tracker/contract";
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet } from "react-native";
 import { CaseRow } from "@/components/cases/CaseRow";
@@ -26,7 +26,7 @@ export default function Cases({ navigation }: ScreenProps<"Cases">): ReactElemen
   const rows = useListRows(list.data);
   const manual = useManualRefresh(list.refetch);
   useOfflineCopies(list);
-  const open = (caseId: string) => () => navigation.navigate("CaseDetail", { caseId });
+  const open = useCallback((caseId: string) => navigation.navigate("CaseDetail", { caseId }), [navigation]);
 
   function rowOf(row: ListRow): ReactElement {
     switch (row.kind) {
@@ -39,9 +39,9 @@ export default function Cases({ navigation }: ScreenProps<"Cases">): ReactElemen
           />
         );
       case "case":
-        return <CaseRow listed={row.listed} unsent={row.unsent} onOpen={open(row.listed.id)} />;
+        return <CaseRow listed={row.listed} unsent={row.unsent} failed={row.failed} onOpen={open} />;
       case "unfiled":
-        return <UnsentRow unsent={row.unsent} onOpen={open(row.unsent.caseId)} />;
+        return <UnsentRow unsent={row.unsent} onOpen={() => open(row.unsent.caseId)} />;
       case "stranded":
         return <UnsentRow unsent={row.unsent} />;
     }
