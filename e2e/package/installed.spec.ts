@@ -48,9 +48,9 @@ const test = base.extend({
 
 test("the package holds no stand-in, and installs no Expo toolchain", ({ installed }) => {
   const modules = join(installed, "node_modules");
-  expect(readdirSync(modules).filter((name) => /expo|react|metro|babel|esbuild|complaint-tracker$/.test(name))).toEqual([
-    "complaint-tracker",
-  ]);
+  expect(readdirSync(modules).filter((name) => /expo|react|metro|babel|esbuild|complaint-tracker$/.test(name))).toEqual(
+    ["complaint-tracker"],
+  );
   expect(existsSync(join(modules, "complaint-tracker/stand-in"))).toBe(false);
   const dist = join(modules, "complaint-tracker/dist");
   const scripts = readdirSync(dist, { recursive: true }).filter((name) => name.endsWith(".js"));

@@ -13,7 +13,9 @@ const kind = onPostgres ? "PostgreSQL" : "the embedded database";
 
 /** Runs the manual's own commands: the lines under a comment. */
 function followManual(comment, cwd, env) {
-  const [, commands] = new RegExp(`^# ${comment}.*\n((?:[^\`\n].*\n)+)`, "m").exec(readFileSync("docs/operating.md", "utf8"));
+  const [, commands] = new RegExp(`^# ${comment}.*\n((?:[^\`\n].*\n)+)`, "m").exec(
+    readFileSync("docs/operating.md", "utf8"),
+  );
   execFileSync("sh", ["-ec", commands], { cwd, env: { PATH: process.env.PATH, ...env } });
 }
 
@@ -34,7 +36,8 @@ test(`a backup of ${kind}, made and restored as the manual says, holds cases, ph
   const [shop, kari] = [await api.addShop(), await api.signIn()];
   const { id } = await shop.fileCase(kari.email);
   const photoId = await replyWithPhoto(kari, id);
-  const everything = () => Promise.all([kari.get(`/cases/${id}`), shop.get(`/shop/attachments/${photoId}`)].map(succeeded));
+  const everything = () =>
+    Promise.all([kari.get(`/cases/${id}`), shop.get(`/shop/attachments/${photoId}`)].map(succeeded));
   const before = await everything();
 
   if (!onPostgres) await original.stop();
