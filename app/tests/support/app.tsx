@@ -1,6 +1,6 @@
 import { STAND_IN_CODE } from "@complaint-tracker/stand-in/constants";
 import NetInfo from "@react-native-community/netinfo";
-import { act, cleanup, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { hideAsync } from "expo-splash-screen";
 import { Modal } from "react-native";
 import App from "@/App";
@@ -28,7 +28,7 @@ export async function launchApp() {
 export async function killApp() {
   appProcess.run = null;
   dropRequests();
-  cleanup();
+  await cleanupAsync();
   NetInfo.configure({ reachabilityShouldRun: () => false });
   await new Promise((resolve) => setTimeout(resolve));
 }

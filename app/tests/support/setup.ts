@@ -9,6 +9,13 @@ import { closeStandIn, openStandIn } from "./standIn";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// A killed app's timers end with its test, so that none fires in the next test or keeps jest from ending.
+const timers = [];
+for (const name of ["setTimeout", "setInterval"]) {
+  const start = globalThis[name];
+  globalThis[name] = Object.assign((...call) => timers[timers.push(start(...call)) - 1], start);
+}
+
 let complaints = [];
 console.error = (...message) => void complaints.push(format(...message));
 
@@ -25,5 +32,6 @@ beforeEach(async () => {
 afterEach(async () => {
   await killApp();
   await closeStandIn();
+  timers.splice(0).forEach((timer) => clearTimeout(timer));
   expect(complaints).toEqual([]);
 });
