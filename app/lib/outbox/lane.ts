@@ -10,6 +10,8 @@ import { findItem, setEntry, type LaneStatus, type OutboxStore } from "./state";
 const RETRIES_WHEN_BUSY = 4;
 /** A request that has been this quiet when the connection returns went out on the old one. */
 const QUIET_AT_RECONNECT_MS = 500;
+/** The news of a reconnect can come this long after a timed try has found the connection by itself. */
+const RECONNECT_LAG_MS = 10_000;
 
 export type LaneParts = { parts: OutboxParts; store: OutboxStore; records: Records; deliver: Deliver };
 
@@ -27,6 +29,8 @@ export class Lane {
   private waiting = false;
   private nudged = false;
   private lastMovedAt = 0;
+  /** When bytes first moved after the last try that found no connection. */
+  private regainedAt = 0;
   /** Once a reconnect has cut a try short, the next must wait for headway: a slow link can look like many. */
   private cutShort = false;
   private closed = false;
@@ -51,8 +55,9 @@ export class Lane {
   nudge(reconnected = false): void {
     this.failures = this.busyAnswers = 0;
     this.nudged = true;
-    const quiet = this.using.parts.clock.now() - this.lastMovedAt >= QUIET_AT_RECONNECT_MS;
-    const cut = !this.waiting && reconnected && quiet && !this.cutShort;
+    const now = this.using.parts.clock.now();
+    const onOldLink = now - this.lastMovedAt >= QUIET_AT_RECONNECT_MS && now - this.regainedAt >= RECONNECT_LAG_MS;
+    const cut = !this.waiting && reconnected && onOldLink && !this.cutShort;
     if (cut) this.cutShort = true;
     if (cut || this.waiting) this.round.abort();
   }
@@ -101,6 +106,7 @@ export class Lane {
         earlierStalls: this.stalls,
         onHeadway: (photoId) => {
           this.lastMovedAt = parts.clock.now();
+          if (store.getState().lanes[this.caseId] === "offline") this.regainedAt = this.lastMovedAt;
           if (photoId && !this.arrivedPhotoIds.has(photoId)) {
             this.arrivedPhotoIds.add(photoId);
             this.startAfresh();
@@ -124,6 +130,7 @@ export class Lane {
     }
     this.failures++;
     if (setback.kind === "offline") {
+      this.regainedAt = 0;
       this.show("offline");
       return backoffMs(this.failures, parts.random());
     }

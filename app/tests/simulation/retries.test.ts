@@ -60,6 +60,19 @@ describe("with no connection", () => {
     },
   );
 
+  test("late news of a reconnect does not abort uploads that have found the connection by themselves", async () => {
+    network.buffered = true;
+    world.fail("offline");
+    await world.send("Hei", [1, 2]);
+    await clock.pass(5_000);
+    world.fail(undefined);
+    await clock.until(() => network.uploading === 2);
+    await clock.pass(3_000);
+    world.reconnect();
+    await world.untilSent();
+    expect(network.requests.filter(({ fault }) => !fault).map(({ status }) => status)).toEqual([201, 201, 201]);
+  });
+
   test("a phone clock that is set back does not change the order", async () => {
     world.fail("offline");
     await world.send("En");
