@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { pickPhotos } from "@/lib/media/picker";
+import { discardPicked, pickPhotos } from "@/lib/media/picker";
 import type { PhotoSource, PickProblem } from "@/lib/media/pickOutcome";
 import type { AddResult } from "@/lib/outbox/photoIntake";
 import type { Draft } from "./useDraft";
@@ -30,6 +30,7 @@ export function usePhotoPicker(draft: Draft): PhotoPicker {
       await draft.notePickerOpen();
       const { photos, problem } = await pickPhotos(source, draft.room);
       setReport({ source, problem, ...(await draft.addPhotos(photos)) });
+      discardPicked(photos);
     } finally {
       open.current = false;
       setPicking(null);

@@ -14,7 +14,7 @@ export const photosTexts = bothLanguages(
     full: "You can send {{limit}} photos at a time. Remove one, or send more afterwards.",
     leftOut_one: "You can send {{limit}} photos at a time, so {{count}} was left out.",
     leftOut_other: "You can send {{limit}} photos at a time, so {{count}} were left out.",
-    unnamed: "A photo",
+    unnamed: "A file",
     fault: {
       unreadable: "{{name}} could not be opened as a photo.",
       too_large: "{{name}} is over 10 MB even when compressed.",
@@ -59,7 +59,7 @@ export const photosTexts = bothLanguages(
     full: "Du kan sende {{limit}} bilder om gangen. Fjern ett, eller send flere etterpå.",
     leftOut_one: "Du kan sende {{limit}} bilder om gangen, så {{count}} ble ikke med.",
     leftOut_other: "Du kan sende {{limit}} bilder om gangen, så {{count}} ble ikke med.",
-    unnamed: "Et bilde",
+    unnamed: "En fil",
     fault: {
       unreadable: "{{name}} kunne ikke åpnes som bilde.",
       too_large: "{{name}} er over 10 MB selv etter komprimering.",

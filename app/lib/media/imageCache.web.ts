@@ -10,7 +10,10 @@ export async function cachedImageUri(name: string, download: () => Promise<Array
     // With the disk full, the photo can still be shown.
     await set(name, blob, cache).catch(() => undefined);
   }
-  return URL.createObjectURL(blob);
+  // Loaded ahead, so that it can take the place of the unsent picture with no blank frame between.
+  const image = Object.assign(new Image(), { src: URL.createObjectURL(blob) });
+  await new Promise((resolve) => (image.onload = image.onerror = resolve));
+  return image.src;
 }
 
 export function clearImageCaches(): Promise<void> {

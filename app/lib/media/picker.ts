@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -19,8 +20,9 @@ const PROBLEMS: Record<string, PickProblem | undefined> = {
   ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: "no_camera",
 };
 
+/** For a file of unknown type Android gives no copy but the user's own, which must be neither moved nor deleted. */
 function photosOf({ assets }: ImagePickerResult): PickedPhoto[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, label: fileName ?? "" }));
+  return (assets ?? []).map(({ uri, type, fileName }) => ({ uri: type === "image" ? uri : "", label: fileName ?? "" }));
 }
 
 /** Opens the camera, or the library for up to `room` photos. The system's library picker needs no permission. */
@@ -36,6 +38,11 @@ export async function pickPhotos(source: PhotoSource, room: number): Promise<Pic
     const { code = "" } = error as { code?: string };
     return { photos: [], problem: PROBLEMS[code] ?? (diskIsFull() ? "disk_full" : "failed") };
   }
+}
+
+/** Deletes the picker's copies of photos that were not taken into a draft. */
+export function discardPicked(photos: PickedPhoto[]): void {
+  for (const file of photos.flatMap(({ uri }) => (uri ? [new File(uri)] : []))) if (file.exists) file.delete();
 }
 
 /** What was picked while Android had killed the app behind the picker. It is handed over once. */

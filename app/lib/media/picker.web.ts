@@ -16,6 +16,9 @@ export function pickPhotos(source: PhotoSource): Promise<PickOutcome> {
   });
 }
 
+/** A browser makes no copies of what is picked. */
+export function discardPicked(): void {}
+
 export async function pendingPhotos(): Promise<PickedPhoto[]> {
   return [];
 }

@@ -1,6 +1,7 @@
 import { fittedSize, PHOTO_LIMITS } from "@complaint-tracker/contract";
 import { PhotoFailure } from "@/lib/outbox/photoFiles";
 import type { CanvasJob } from "./canvasWorker";
+import { takeWebpOrientation } from "./webpOrientation";
 import { openWorkerLine } from "./workerLine";
 
 /** Its worker is closed after each photo, since WebAssembly never gives memory back. */
@@ -15,9 +16,10 @@ export function startCompressor(): (original: Blob) => Promise<Blob> {
   const opening = openWorkerLine(() => new Worker(new URL("./canvasWorker", window.location.href)));
   return async (original) => {
     const canvas = await opening;
-    const bitmap = (await canvas.ask<ImageBitmap>(original)) ?? (await decodeHeic(original));
+    const { file, orientation } = await takeWebpOrientation(original);
+    const bitmap = (await canvas.ask<ImageBitmap>(file)) ?? (await decodeHeic(file));
     if (!bitmap) throw new PhotoFailure("unreadable");
-    const job: CanvasJob = { bitmap, ...fittedSize(bitmap), quality: PHOTO_LIMITS.jpegQuality };
+    const job: CanvasJob = { bitmap, ...fittedSize(bitmap), orientation, quality: PHOTO_LIMITS.jpegQuality };
     const jpeg = await canvas.ask<Blob>(job, [bitmap]);
     if (!jpeg) throw new PhotoFailure("unreadable");
     return jpeg;

@@ -3,10 +3,21 @@ import libheif from "libheif-js/wasm-bundle";
 
 const HEADER_BYTES = 64 * 1024;
 
-/** libheif leaves the colours as stored. Phones store sRGB or Display P3, named in an ICC profile or an nclx box. */
-function colourSpaceOf(bytes: Uint8Array): PredefinedColorSpace {
-  const header = new TextDecoder("latin1").decode(bytes.subarray(0, HEADER_BYTES)).replaceAll("\0", "");
-  return /Display P3|DCI-P3|colrnclx\f/.test(header) ? "display-p3" : "srgb";
+/** The X of the red primary in an ICC profile: 0.436 in sRGB, and 0.515 in Display P3. */
+const P3_RED_FROM = 0.48;
+
+/**
+ * libheif leaves the colours as stored. Phones store sRGB or Display P3, and say which in an nclx box or an ICC
+ * profile. Makers name their profiles freely, so one is known by its red.
+ */
+function colourSpaceOf({ buffer }: Uint8Array<ArrayBuffer>): PredefinedColorSpace {
+  const header = new TextDecoder("latin1").decode(buffer.slice(0, HEADER_BYTES));
+  const box = header.search(/colr(prof|rICC)/);
+  const redTag = header.indexOf("rXYZ", box);
+  if (box < 0 || redTag < 0) return header.includes("colrnclx\0\f") ? "display-p3" : "srgb";
+  const view = new DataView(buffer);
+  const redX = view.getInt32(box + 8 + view.getUint32(redTag + 4) + 8) / 0x10000;
+  return redX > P3_RED_FROM ? "display-p3" : "srgb";
 }
 
 async function decode(file: Blob): Promise<ImageBitmap | null> {

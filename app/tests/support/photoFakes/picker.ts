@@ -5,7 +5,10 @@ import { native } from "../process";
 import { writeCacheFile } from "./fileSystem";
 
 const fresh = () => ({
-  /** What the user picks next, each `{ name, bytes }`. Nothing means that they cancel. */
+  /**
+   * What the user picks next, each `{ name, bytes }`. Nothing means that they cancel.
+   * `{ ownUri }` is a file of unknown type, which Android hands over uncopied.
+   */
   next: [],
   /** How the user answers, or has answered, the question about the camera. */
   cameraAllowed: true,
@@ -32,10 +35,10 @@ function launch({ allowsMultipleSelection, selectionLimit = 0 }) {
   Object.assign(picker, { next: [], failWith: null, killsApp: false });
   if (failWith) throw coded(failWith);
   const most = allowsMultipleSelection ? (!ignoresLimit && selectionLimit) || Infinity : 1;
-  const assets = next.slice(0, most).map(({ name = null, bytes }) => ({
-    uri: writeCacheFile("ImagePicker", `${randomUUID()}.jpeg`, bytes),
+  const assets = next.slice(0, most).map(({ name = null, bytes, ownUri }) => ({
+    uri: ownUri ?? writeCacheFile("ImagePicker", `${randomUUID()}.jpeg`, bytes),
     fileName: name,
-    type: "image",
+    type: ownUri ? null : "image",
     width: 0,
     height: 0,
   }));
