@@ -8,10 +8,19 @@ const MIGRATION_LOCK = 7_301_001;
 const CONNECT_TIMEOUT_MS = 5000;
 /** Longer than the pool keeps an idle connection, so only one in use can be this silent. */
 const SILENCE_TIMEOUT_MS = 15_000;
+/**
+ * An instance that loses its network in a transaction leaves locks that PostgreSQL would keep for hours, and whoever
+ * waits for them would keep a connection each. These have it end both.
+ */
+const SERVER_TIMEOUTS_MS = { idle_in_transaction_session_timeout: 10_000, statement_timeout: 12_000 };
 
 /** A pool that drops each connection that breaks or goes silent, and so recovers by itself. */
 function selfHealingPool(url: string): pg.Pool {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...SERVER_TIMEOUTS_MS,
+  });
   const inUse = new WeakSet<pg.PoolClient>();
   pool.on("acquire", (client) => inUse.add(client));
   pool.on("release", (_error, client) => inUse.delete(client));

@@ -1,5 +1,5 @@
-/** SQLSTATEs for a lost connection, a deadlock, no room, a shutdown, failed I/O and a read-only standby. */
-const DATABASE_STATE = /^((08|40|53|57|58)\w{3}|25006)$/;
+/** SQLSTATEs for a lost connection, a deadlock, no room, a shutdown, failed I/O, a timeout and a standby. */
+const DATABASE_STATE = /^((08|40|53|57|58)\w{3}|25006|25P03)$/;
 /** ECONNREFUSED, ENOSPC and the like. */
 const SYSTEM_CODE = /^E(?!RR_)[A-Z_]+$/;
 /** What pg says, with no code, of a connection that it lost or never got. */
