@@ -1,18 +1,23 @@
 import pLimit, { type LimitFunction } from "p-limit";
 import type { Party } from "../http/access";
 import { Refusal } from "../http/refusal";
-import { examine } from "./examine";
+import { examine, type ExaminedImage } from "./examine";
 import { reencode, type CleanPhoto } from "./reencode";
 import type { ReceivedUpload } from "./uploadForm";
 
 /** Leaves half of Node's four worker threads to files and name lookups. */
 const DECODES_AT_ONCE = 2;
-/** HEIC, WebP and progressive files are held whole, at up to 8 bytes a pixel. An image over this is decoded alone. */
+/** WebP and progressive files are held whole, at up to 8 bytes a pixel. */
 const PIXELS_SIDE_BY_SIDE = 17_000_000;
 const UPLOADS_AT_ONCE = 64;
 
 type Decode = (upload: ReceivedUpload) => Promise<CleanPhoto>;
 type AdmitUpload = <Result>(party: Party, receive: (decode: Decode) => Promise<Result>) => Promise<Result>;
+
+/** A HEIC also needs a thread and a decoder of its own, whatever its size. */
+function needsAllRoom({ format, header }: ExaminedImage): boolean {
+  return format === "HEIC" || header.width * header.height > PIXELS_SIDE_BY_SIDE;
+}
 
 /** Bounds memory: a file is read and decoded only when its turn comes. */
 function decodingInTurn(): Decode {
@@ -25,7 +30,7 @@ function decodingInTurn(): Decode {
   return async ({ read }) => {
     const photo = await inTurn(async () => {
       const image = await examine(await read());
-      return image.header.width * image.header.height > PIXELS_SIDE_BY_SIDE ? null : reencode(image);
+      return needsAllRoom(image) ? null : reencode(image);
     });
     return photo ?? alone(async () => reencode(await examine(await read())));
   };

@@ -30,6 +30,7 @@ async function runFaults(deployment, { short, slow }) {
   const traffic = own(await startTraffic(deployment));
   await untilHealthy(deployment, traffic);
   for (const fault of given.short ? short : [...short, ...slow]) {
+    await traffic.renewSessions();
     const results = [];
     while (results.length < rounds) results.push(await inject(fault, deployment, traffic, holdSeconds));
     const failed = results.reduce((sum, result) => sum + result.failed, 0);

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import { freshEmail } from "@complaint-tracker/stand-in/tests/apiDriver";
+import { freshEmail, succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
 import pLimit from "p-limit";
 import { noisyPhoto } from "../support/images";
 import { until } from "./waiting";
@@ -28,7 +28,7 @@ export async function startTraffic({ instances }) {
   const clients = [];
   while (clients.length < CLIENTS) {
     const { email, session } = await instances[0].signIn();
-    clients.push({ email, token: session.accessToken, caseId: (await shop.fileCase(email)).id, replies: [] });
+    clients.push({ email, session, caseId: (await shop.fileCase(email)).id, replies: [] });
   }
   /** Every try, as `{ kind, instance, status, began, ms }`. The status is null when the connection failed. */
   const tries = [];
@@ -51,7 +51,7 @@ export async function startTraffic({ instances }) {
     while (!failure && !(await tryOnce(kind, token, send))) await sleep(randomInt(RETRY_MS));
   }
 
-  async function sendReply({ token, caseId, replies }) {
+  async function sendReply({ session: { accessToken: token }, caseId, replies }) {
     const photos = Array.from({ length: randomInt(4) }, () => ({
       id: randomUUID(),
       ...PHOTOS[randomInt(PHOTOS.length)],
@@ -82,6 +82,13 @@ export async function startTraffic({ instances }) {
     clients,
     triesSince: (time) => tries.filter(({ began, ms }) => began + ms >= time),
     until: soundUntil,
+    /** For use between faults, since a run can outlast an access token. */
+    async renewSessions() {
+      for (const client of clients) {
+        const { refreshToken } = client.session;
+        client.session = await succeeded(instances[0].nobody.post("/auth/refresh", { refreshToken }));
+      }
+    },
     /** Lets each client finish the reply that it has begun. */
     async finish() {
       isEnding = true;

@@ -1,11 +1,11 @@
 import { beforeEach, expect, test, vi } from "vitest";
 import { reencode } from "../../photos/reencode";
 import { uploadQueue } from "../../photos/uploadQueue";
-import { pngClaiming } from "../support/images";
+import { heicPhoto, pngClaiming } from "../support/images";
 
 vi.mock("../../photos/reencode");
 
-const [small, large] = [await pngClaiming(4000, 3000), await pngClaiming(8000, 6000)];
+const small = await pngClaiming(4000, 3000);
 let admit, decoding, together;
 
 beforeEach(() => {
@@ -14,7 +14,7 @@ beforeEach(() => {
   together = [];
   reencode.mockImplementation(async (image) => {
     decoding.push(image);
-    together.push(decoding.map(({ file }) => (file === large ? "large" : "small")).join());
+    together.push(decoding.map(({ file }) => (file === small ? "small" : "large")).join());
     await new Promise((resolve) => setTimeout(resolve, 20));
     decoding.splice(decoding.indexOf(image), 1);
     return {};
@@ -31,7 +31,10 @@ test("only two uploads are read into memory at once, whoever sends them", async 
   expect(await Promise.all(uploads)).toHaveLength(10);
 });
 
-test("an image over 17 megapixels is decoded alone", async () => {
+test.each([
+  ["an image over 17 megapixels", await pngClaiming(8000, 6000)],
+  ["a HEIC", heicPhoto()],
+])("%s is decoded alone", async (_name, large) => {
   const files = [small, large, large, small, small, large, small, small];
   await Promise.all(files.map((file, n) => upload(n, async () => file)));
   expect(together.filter((images) => images.includes("large"))).toEqual(["large", "large", "large"]);

@@ -34,7 +34,7 @@ describe("a stored photo", () => {
     ["WebP", () => quarteredPhoto({ format: "webp", orientation: 6 })],
     ["a Display P3 JPEG", () => quarteredPhoto({ profile: "p3" })],
     ["a Display P3 HEIC", images.heicPhoto],
-    ["a HEIC of 64 megapixels", images.largestHeic],
+    ["a HEIC of 64 megapixels", () => images.largeHeic(64)],
     [
       "a 16-bit PNG",
       async () =>

@@ -43,8 +43,8 @@ export function quarteredPhoto({
 /** The same quarters in a 96x64 Display P3 HEIC. sharp cannot write HEIC, so this one was made with `heif-enc`. */
 export const heicPhoto = () => readFileSync(new URL("quarters.heic", import.meta.url));
 
-/** The same quarters at 8000x8000, also made with `heif-enc`. */
-export const largestHeic = () => readFileSync(new URL("largest.heic", import.meta.url));
+/** The same quarters in sRGB at 12 or 64 megapixels, also made with `heif-enc`. */
+export const largeHeic = (megapixels) => readFileSync(new URL(`quarters-${megapixels}mp.heic`, import.meta.url));
 
 /** A PNG whose top left quarter is black and whose rest is transparent black. */
 export function transparentPng(size = 200) {
