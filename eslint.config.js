@@ -1,3 +1,4 @@
+import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import tseslint from "typescript-eslint";
@@ -46,7 +47,7 @@ export default defineConfig(
   { files: ["app/**"], extends: [expo] },
   {
     files: ["**/*.{ts,tsx}"],
-    extends: [tseslint.configs.strict],
+    extends: [js.configs.recommended, tseslint.configs.strict],
     plugins: { import: expo.find((config) => config.plugins?.import).plugins.import },
     settings: {
       "import/resolver": { typescript: { project: "app/tsconfig.json" } },
@@ -54,6 +55,8 @@ export default defineConfig(
       "import/extensions": [".ts", ".tsx"],
     },
     rules: {
+      // Cleaning text and reading file signatures both look for control characters.
+      "no-control-regex": "off",
       "@typescript-eslint/consistent-type-definitions": ["error", "type"],
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
     },
