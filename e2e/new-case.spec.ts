@@ -55,12 +55,14 @@ test("a half-typed date, a future date and a missing description are each named,
   await button(page, "Send complaint").click();
   await expect(date(page)).toHaveAccessibleDescription("Enter a whole date, with day, month and year.");
   await expect(description(page)).toHaveAccessibleDescription("Describe the fault, so that the shop can help you.");
-  await expect(description(page)).toBeFocused();
+  await expect(date(page)).toBeFocused();
 
   await date(page).fill("2999-01-01");
   await expect(date(page)).toHaveAccessibleDescription("The purchase date cannot be in the future.");
   await date(page).fill("0024-03-03");
   await expect(date(page)).toHaveAccessibleDescription("Enter a whole date, with day, month and year.");
+  await date(page).fill("2024-03-03");
+  await expect.poll(() => storedText(page)).toContain("2024-03-03");
   expect(await filedInApp(shop)).toEqual([]);
 });
 

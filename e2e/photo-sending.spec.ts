@@ -1,8 +1,9 @@
-import { inspectPhoto } from "../server/tests/support/images";
+import { inspectPhoto, noisyPhoto } from "../server/tests/support/images";
 import { API, bubble, button, storedText } from "./support/cases";
 import { expect } from "./support/fixtures";
 import { test } from "./support/openCaseFixture";
 import {
+  asFile,
   choosePhotos,
   expectPictures,
   expectSentWithPhoto,
@@ -100,6 +101,8 @@ test("in every frame from pending to sent, the reply is one bubble of one size, 
   await choosePhotos(page, await numberedPhotos(2));
   await sendReply(page, "Uten hopp");
   await expectPictures(bubble(page, "Uten hopp"), 2);
+  const sources = () => page.getByTestId("picture").evaluateAll((images) => images.map(({ src }) => src));
+  const unsentSources = await sources();
   const frames = await page.evaluateHandle(() => {
     const seen = new Set();
     (function note() {
@@ -114,7 +117,8 @@ test("in every frame from pending to sent, the reply is one bubble of one size, 
 
   await context.setOffline(false);
   await expectSentWithPhoto(page, "Uten hopp", 2);
-  await expect.poll(() => widthsAtShop(shop, filed)).toHaveLength(2);
+  await expect.poll(async () => (await sources()).filter((src) => unsentSources.includes(src))).toEqual([]);
+  expect(await widthsAtShop(shop, filed)).toEqual([400, 401]);
   expect(await frames.evaluate((seen) => [...seen])).toEqual([expect.stringMatching(/^1 at .* with 2 photos$/)]);
 });
 
@@ -135,6 +139,20 @@ test("with the app open in two tabs, a queued reply reaches the shop once and sh
   gate.switchTo();
   for (const tab of [page, other]) await expectSentWithPhoto(tab, "To faner", 2);
   expect(await widthsAtShop(shop, filed)).toEqual([400, 401]);
+});
+
+test("when the browser's storage is full, the photo is named and the text is kept", async ({
+  page,
+  context,
+  gate,
+  filed: _open,
+}) => {
+  await replyField(page).fill("Fullt");
+  const device = await context.newCDPSession(page);
+  await device.send("Storage.overrideQuotaForOrigin", { origin: gate.url, quotaSize: 1_000_000 });
+  await choosePhotos(page, asFile(await noisyPhoto({ width: 2000, height: 1500 })));
+  await expect(page.getByText("IMG_0001.jpg could not be saved, because the device is full.")).toBeVisible();
+  await expect(replyField(page)).toHaveValue("Fullt");
 });
 
 test("a reply to a case that closed meanwhile can be copied and removed", async ({ page, context, shop, filed }) => {

@@ -51,6 +51,16 @@ test("a pinch zooms, a drag then moves the photo as far as its edge, and the nex
   await expectShown(page, 3, { x: 0, width: 390 });
 });
 
+test("a double tap zooms in", async ({ page }) => {
+  const device = await page.context().newCDPSession(page);
+  const timestamp = Date.now() / 1000;
+  for (const type of ["touchStart", "touchEnd", "touchStart", "touchEnd"]) {
+    const touchPoints = type === "touchStart" ? [{ x: 195, y: 422 }] : [];
+    await device.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp });
+  }
+  await expectShown(page, 2, { width: 975 });
+});
+
 test("keys turn, zoom and close, and the focus returns to the thumbnail", async ({ page }) => {
   await page.keyboard.press("ArrowLeft");
   await expectShown(page, 1, { x: 0 });

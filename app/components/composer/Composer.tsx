@@ -104,7 +104,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
   field: {
     minHeight: sizes.target,
-    maxHeight: 100,
+    // Four whole lines.
+    maxHeight: 110,
     paddingTop: 10,
     paddingBottom: 10,
     borderRadius: radius.pill,

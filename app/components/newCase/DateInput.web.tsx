@@ -14,12 +14,13 @@ const BOX: CSSProperties = {
   appearance: "none",
 };
 
-export function DateInput({ label, value, errorId, onChange }: DateInputProps): ReactElement {
+export function DateInput({ label, value, errorId, onChange, ref }: DateInputProps): ReactElement {
   // A half-typed date reads as empty and fires no change, so it would be dropped without a word.
   const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void =>
     onChange(input.validity.badInput ? "incomplete" : input.value || null);
   return (
     <input
+      ref={ref}
       type="date"
       aria-label={label}
       aria-invalid={!!errorId}

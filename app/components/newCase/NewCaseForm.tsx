@@ -54,6 +54,7 @@ export function NewCaseForm({ shopName, draft, onQueued }: Props): ReactElement 
         name="purchaseDate"
         render={({ field, fieldState: { error } }) => (
           <DateField
+            ref={field.ref}
             label={t("newCase.purchaseDate")}
             error={error && t(error.message === "future_date" ? "newCase.future_date" : "newCase.invalid_date")}
             value={field.value ?? null}

@@ -4,5 +4,7 @@ export type DateInputProps = {
   value: string | null;
   /** The id of the message that says what is wrong with the value. */
   errorId?: string;
+  /** Lets the form focus a wrong date. Only a browser takes one. */
+  ref?: (input: { focus: () => void } | null) => void;
   onChange: (date: string | null) => void;
 };

@@ -29,23 +29,25 @@ export function PhotoField({ label, draft, picker }: Props): ReactElement {
       </View>
       <View style={styles.grid}>
         <StagedPhotos photos={draft.photos} side={SIDE} onRemove={draft.removePhoto} />
-        {PHOTO_SOURCES.map(({ source, icon }) => (
-          <Tappable
-            key={source}
-            aria-busy={picker.picking === source}
-            onPress={() => void picker.pick(source)}
-            style={styles.add}
-          >
-            {picker.picking === source ? (
-              <ActivityIndicator color={colors.link} aria-hidden />
-            ) : (
-              <Icon name={icon} size={24} />
-            )}
-            <Text variant="meta" weight="semibold" color="link">
-              {t(`photos.${source}`)}
-            </Text>
-          </Tappable>
-        ))}
+        <View style={styles.grid}>
+          {PHOTO_SOURCES.map(({ source, icon }) => (
+            <Tappable
+              key={source}
+              aria-busy={picker.picking === source}
+              onPress={() => void picker.pick(source)}
+              style={styles.add}
+            >
+              {picker.picking === source ? (
+                <ActivityIndicator color={colors.link} aria-hidden />
+              ) : (
+                <Icon name={icon} size={24} />
+              )}
+              <Text variant="meta" weight="semibold" color="link">
+                {t(`photos.${source}`)}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
       </View>
       <PickNotices draft={draft} picker={picker} />
     </View>
@@ -55,7 +57,7 @@ export function PhotoField({ label, draft, picker }: Props): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: REMOVE_OVERHANG },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  grid: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: space.md },
   add: {
     alignItems: "center",
     justifyContent: "center",
