@@ -64,7 +64,7 @@ export const signInTexts = bothLanguages(
     },
 
     codeTitle: "Sjekk e-posten",
-    sentTo: "Vi har sendt en sekssifret kode til",
+    sentTo: "Vi sendte en sekssifret kode til",
     code: "Engangskode",
     codeIncomplete: "Skriv inn alle de seks sifrene i koden.",
     confirm: "Logg inn",

@@ -51,7 +51,7 @@ export function CodeForm({ pending }: { pending: PendingCode }): ReactElement {
             onSubmitEditing={submit}
             editable={!locked}
             icon={locked ? "lock-closed-outline" : undefined}
-            placeholder={locked ? undefined : "·".repeat(CODE_LIMITS.digits)}
+            placeholder={locked ? undefined : "-".repeat(CODE_LIMITS.digits)}
             autoFocus
             inputMode="numeric"
             // On Android, "one-time-code" means a code by SMS. There is no maxLength, which would cut a paste short.
