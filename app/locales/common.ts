@@ -28,7 +28,7 @@ export const commonTexts = bothLanguages(
     retry: "Prøv igjen",
     loading: "Laster …",
     language: "Språk i appen",
-    offline: "Du er uten nett. Viser det som er lagret.",
+    offline: "Du er uten nett. Viser lagret innhold.",
     needsConnection: "Ingen forbindelse. Prøv igjen når du er på nett.",
     wentWrong: "Noe gikk galt. Prøv igjen.",
     you: "Du",

@@ -24,6 +24,15 @@ export const test = base.extend({
   t: ({ language }, provide) => provide(createI18n(language).t),
   press: ({ page }, provide) => provide((name) => page.getByRole("button", { name, exact: true }).last().click()),
 
+  /** Translates the shop's last message. The engine is a double, which answers with `translatedText`. */
+  translateInto: ({ page, t, press, libreTranslate }, provide) =>
+    provide(async (target, translatedText?) => {
+      if (translatedText) libreTranslate.beforeNext((_, answer) => answer(200, { translatedText }));
+      await press(t("translation.translate"));
+      await page.getByRole("combobox").selectOption(target);
+      await press(t("translation.translate"));
+    }),
+
   /** Waits for `sign`, a text or a locator, then pictures the page in each window. `arrange` runs before each. */
   shoot: ({ page, language }, provide) =>
     provide(async (name, sign, arrange?) => {

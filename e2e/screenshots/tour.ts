@@ -1,6 +1,7 @@
-import { CRACKED_SCREEN, LEAKING_WASHER, paint } from "../../server/cli/demo/pictures";
+import { CRACKED_SCREEN, paint } from "../../server/cli/demo/pictures";
 import { DEMO_EMAIL } from "../../server/cli/demo/stories";
 import { expect } from "../support/fixtures";
+import { ratingPlate, tornSeal } from "./closeUps";
 import { drawPoster } from "./poster";
 import { shotPath, test } from "./studio";
 
@@ -12,7 +13,7 @@ const IN_ENGLISH =
 test.setTimeout(300_000);
 test.use({ actionTimeout: 30_000 });
 
-const scrollTo = (locator) => () => locator.evaluate((element) => element.scrollIntoView({ block: "end" }));
+const scrollTo = (view, top) => () => view.evaluate((element, top) => (element.scrollTop = top), top);
 
 async function attach(page, press, button, pictures) {
   const choosing = page.waitForEvent("filechooser");
@@ -20,7 +21,7 @@ async function attach(page, press, button, pictures) {
   const files = pictures.map(async (picture) => ({
     name: "IMG_0412.jpg",
     mimeType: "image/jpeg",
-    buffer: await paint(picture),
+    buffer: await picture,
   }));
   await (await choosing).setFiles(await Promise.all(files));
   await expect(
@@ -67,61 +68,53 @@ test("a list with nothing to show", async ({ page, t, press, shoot, signIn, gate
   await shoot("case-gone", t("cases.goneTitle"));
 });
 
-test("reading cases", async ({ page, t, press, shoot, signIn, libreTranslate }) => {
-  async function translateInto(target) {
-    await press(t("translation.translate"));
-    await page.getByRole("combobox").selectOption(target);
-    if (target === "en") await shoot("translation-picker", page.getByRole("dialog"));
-    await press(t("translation.translate"));
-  }
-  const answerWith = (translatedText) => libreTranslate.beforeNext((_, answer) => answer(200, { translatedText }));
-
+test("reading cases", async ({ page, t, press, shoot, signIn, libreTranslate, translateInto }) => {
   await signIn(DEMO_EMAIL);
-  await shoot("cases", WASHER);
-  await page.getByText(WASHER).click();
-  await shoot("case", page.getByTestId("picture"));
-  await shoot("case-facts", WASHER, () => page.getByTestId("timeline").evaluate((view) => (view.scrollTop = 0)));
-  await page.getByTestId("picture").click();
-  await shoot("photo-viewer", page.getByRole("dialog").getByTestId("picture"));
-  await page.keyboard.press("Escape");
-
-  await page.reload();
-  libreTranslate.failNext(500);
-  await translateInto("de");
-  await shoot("translation-failed", t("translation.unavailable"));
-  await translateInto("nb");
-  await shoot("translation-same-language", t("translation.sameLanguage"));
-  answerWith("تعتقد الورشة أن هناك تمزقًا في حشية الباب. هل يمكنك إرسال صورة قريبة للحشية؟");
-  await translateInto("ar");
-  await shoot("translation-right-to-left", "الورشة");
-  answerWith(IN_ENGLISH);
-  await translateInto("en");
-  await shoot("translation", IN_ENGLISH);
-
   for (const [name, title] of Object.entries({
     "case-rejected": "Sprekk i skjermen",
     "case-received": "Gulvlampen blinker",
     "case-closed": "Drypp under ny servant",
   })) {
-    await press(t("common.back"));
     await page.getByRole("button", { name: title }).click();
     await shoot(name, t("cases.filed"));
+    await press(t("common.back"));
   }
+  await shoot("cases", WASHER, scrollTo(page.getByTestId("case-list"), 0));
+  await page.getByText(WASHER).click();
+  await shoot("case", page.getByTestId("picture"));
+  await shoot("case-facts", WASHER, scrollTo(page.getByTestId("timeline"), 0));
+  await page.getByTestId("picture").click();
+  await shoot("photo-viewer", page.getByRole("dialog").getByTestId("picture"));
+  await page.keyboard.press("Escape");
+
+  await page.reload();
+  await press(t("translation.translate"));
+  await shoot("translation-picker", page.getByRole("combobox"));
+  await press(t("common.cancel"));
+  libreTranslate.failNext(500);
+  await translateInto("de");
+  await shoot("translation-failed", t("translation.unavailable"));
+  await translateInto("nb");
+  await shoot("translation-same-language", t("translation.sameLanguage"));
+  await translateInto("ar", "تعتقد الورشة أن هناك تمزقًا في حشية الباب. هل يمكنك إرسال صورة قريبة للحشية؟");
+  await shoot("translation-right-to-left", "الورشة");
+  await translateInto("en", IN_ENGLISH);
+  await shoot("translation", IN_ENGLISH);
 
   await press(t("common.back"));
   await press(t("settings.title"));
   await shoot("settings", t("settings.notificationsHint"));
   const lastRow = page.getByRole("button", { name: t("settings.deleteSignIn.row") });
-  await shoot("settings-help", lastRow, scrollTo(lastRow));
+  await shoot("settings-help", lastRow, () => lastRow.scrollIntoViewIfNeeded());
   await lastRow.click();
   await shoot("settings-delete", page.getByRole("dialog"));
 });
 
-test("sending", async ({ page, context, t, press, shoot, signIn, gate }) => {
+test("sending", async ({ page, context, t, press, shoot, signIn, gate, translateInto }) => {
   await signIn(DEMO_EMAIL);
   await page.getByText(WASHER).click();
-  await attach(page, press, t("photos.library"), [LEAKING_WASHER, CRACKED_SCREEN]);
-  await page.getByRole("textbox").fill("Her er bildene. Riften er nederst på pakningen.");
+  await attach(page, press, t("photos.library"), [tornSeal(), ratingPlate()]);
+  await page.getByRole("textbox").fill("Her er pakningen og typeskiltet.");
   await shoot("reply-draft", page.getByRole("button", { name: t("photos.remove", { number: 2 }) }));
 
   await context.setOffline(true);
@@ -138,14 +131,16 @@ test("sending", async ({ page, context, t, press, shoot, signIn, gate }) => {
 
   gate.switchTo({ mode: "too_large", matching: "POST .*/attachments" });
   await context.setOffline(false);
-  await shoot("reply-failed", t("sending.reason.too_large"));
+  await shoot("reply-failed", page.getByRole("button", { name: t("common.retry") }));
   gate.switchTo({ mode: "timeout", matching: "POST .*/messages" });
   await press(t("common.retry"));
   await shoot("reply-uploading", page.getByRole("progressbar"));
   gate.switchTo();
   await page.reload();
   await expect(page.getByTestId("message").last()).toContainText(t("cases.sent"));
-  await shoot("reply-sent", page.getByTestId("message").last().getByTestId("picture"));
+  await expect(page.getByTestId("picture")).toHaveCount(3);
+  await translateInto("en", IN_ENGLISH);
+  await shoot("reply-sent", IN_ENGLISH, scrollTo(page.getByTestId("timeline"), 1e6));
 });
 
 test("a new case", async ({ page, context, t, press, shoot, signIn }) => {
@@ -158,7 +153,7 @@ test("a new case", async ({ page, context, t, press, shoot, signIn }) => {
   await page.getByRole("textbox", { name: t("newCase.product") }).fill("Polaris 12 mobiltelefon");
   await page.getByLabel(t("newCase.purchaseDate")).fill("2025-11-14");
   await description.fill("Den nye skjermen sprakk av seg selv etter to uker.");
-  await attach(page, press, t("photos.library"), [CRACKED_SCREEN]);
+  await attach(page, press, t("photos.library"), [paint(CRACKED_SCREEN)]);
   await shoot("new-case-filled", description);
   await context.setOffline(true);
   await press(t("newCase.submit"));
@@ -183,6 +178,6 @@ test("a refused camera", async ({ page, t, press, shoot, signIn }) => {
 });
 
 test("the README's picture", async ({ browser, language }) => {
-  const shots = ["welcome", "cases", "translation", "reply-pending"].map((name) => shotPath(language, 390, name));
+  const shots = ["welcome", "cases", "case-facts", "reply-sent"].map((name) => shotPath(language, 390, name));
   await drawPoster(browser, shots, "docs/screens.png");
 });

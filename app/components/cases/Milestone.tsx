@@ -29,7 +29,7 @@ export function Milestone({ title, time, note, current }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: space.md, paddingVertical: space.sm },
+  row: { flexDirection: "row", gap: space.md, paddingVertical: space.xs },
   ring: {
     alignItems: "center",
     justifyContent: "center",

@@ -16,14 +16,14 @@ export function ShopHeading({ shop, count, onNewCase }: Props): ReactElement {
       <IconTile icon="storefront-outline" size={44} />
       <View style={styles.rest}>
         <View style={styles.shop}>
-          <Text variant="header" heading={2} color="navy" style={styles.name}>
+          <Text variant="header" heading={2} style={styles.name}>
             {shop.name}
           </Text>
           <Text variant="meta">{t("cases.count", { count })}</Text>
         </View>
         {shop.supportsNewCases && (
           <Button
-            kind="accentLink"
+            kind="link"
             small
             icon="add-circle-outline"
             label={t("cases.newCase")}

@@ -11,7 +11,6 @@ const KINDS = {
   danger: { ink: "onNavy", box: { backgroundColor: colors.danger } },
   outline: { ink: "link", box: { borderWidth: 1, borderColor: colors.link } },
   link: { ink: "link", box: { paddingHorizontal: space.xs } },
-  accentLink: { ink: "accentStrong", box: { paddingHorizontal: space.xs } },
   linkOnNavy: { ink: "onNavy", box: { paddingHorizontal: space.xs } },
 } as const;
 
