@@ -8,7 +8,7 @@ const FAULTS = [...DROPS, "unavailable", "rate_limited", "expired_token", "expir
 const KILLED = Symbol("killed");
 
 /** One user's sends under seeded faults. It throws unless the shop ends up with just what was sent, in order. */
-export async function runSchedule(backend, seed, tally = {}) {
+async function runSchedule(backend, seed, tally) {
   const world = await newWorld(backend, seed);
   const { clock, network, device, random } = world;
   const oneOf = (choices) => choices[Math.floor(random() * choices.length)];
