@@ -1,12 +1,22 @@
 import { UI_LANGUAGES, type UiLanguage } from "@complaint-tracker/contract";
-import type { ReactElement } from "react";
+import type { KeyboardEvent, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, radius, space } from "@/constants/design";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 const CHIPS = { nb: { short: "NO", name: "Norsk" }, en: { short: "EN", name: "English" } } as const;
+
+/** A radio is chosen with Space, which react-native-web takes only on buttons. */
+function chosenWithSpace(choose: () => void): object | undefined {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    choose();
+  }
+  return Platform.select({ web: { onKeyDown } });
+}
 
 type Props = { value: UiLanguage; onChange: (language: UiLanguage) => void };
 
@@ -24,6 +34,7 @@ export function LanguageChips({ value, onChange }: Props): ReactElement {
             aria-checked={chosen}
             aria-label={`${name} (${short})`}
             onPress={() => onChange(language)}
+            {...chosenWithSpace(() => onChange(language))}
             style={[styles.chip, chosen && styles.chosen]}
           >
             <Text variant="secondary" weight="semibold" color={chosen ? "onNavy" : "link"}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps } from "react-native";
 import { colors, typeScale, type ColorName } from "@/constants/design";
 import { fonts } from "@/constants/fonts";
 
@@ -14,6 +14,9 @@ type Props = TextProps & {
   lang?: string;
 };
 
+// In a browser a text is otherwise as wide as its longest word, however narrow the screen.
+const BREAKS_LONG_WORDS = Platform.select({ web: { minWidth: 0, maxWidth: "100%" } as const });
+
 export function Text({ variant = "body", weight, color, centered, heading, style, ...rest }: Props): ReactElement {
   const { fontSize, lineHeight, ...usual } = typeScale[variant];
   return (
@@ -23,6 +26,7 @@ export function Text({ variant = "body", weight, color, centered, heading, style
       {...rest}
       style={[
         { fontSize, lineHeight, fontFamily: fonts[weight ?? usual.weight], color: colors[color ?? usual.color] },
+        BREAKS_LONG_WORDS,
         centered && { textAlign: "center" },
         style,
       ]}
