@@ -1,5 +1,5 @@
 import { inspectPhoto, noisyPhoto } from "../server/tests/support/images";
-import { API, bubble, button, storedText } from "./support/cases";
+import { API, bubble, button, openCase, storedText } from "./support/cases";
 import { expect } from "./support/fixtures";
 import { test } from "./support/openCaseFixture";
 import {
@@ -143,13 +143,18 @@ test("with the app open in two tabs, a queued reply reaches the shop once and sh
 
 test("when the browser's storage is full, the photo is named and the text is kept", async ({
   page,
-  context,
   gate,
-  filed: _open,
+  shop,
+  email,
+  signIn,
 }) => {
-  await replyField(page).fill("Fullt");
-  const device = await context.newCDPSession(page);
+  // Before the app starts, since Chromium remembers how much room there was.
+  const device = await page.context().newCDPSession(page);
   await device.send("Storage.overrideQuotaForOrigin", { origin: gate.url, quotaSize: 1_000_000 });
+  const filed = await shop.fileCase(email);
+  await signIn();
+  await openCase(page, filed);
+  await replyField(page).fill("Fullt");
   await choosePhotos(page, asFile(await noisyPhoto({ width: 2000, height: 1500 })));
   await expect(page.getByText("IMG_0001.jpg could not be saved, because the device is full.")).toBeVisible();
   await expect(replyField(page)).toHaveValue("Fullt");

@@ -6,7 +6,7 @@ import { listFakeFiles, readFakeFile } from "../support/photoFakes";
 import { picker } from "../support/photoFakes/picker";
 
 export const REPLY = "Your reply";
-export const TITLE = /Vaskemaskinen lekker/;
+const TITLE = /Vaskemaskinen lekker/;
 
 /** Photos that can be told apart at the shop: the first is 100 wide, the next 101. */
 export const smallPhotos = (count, first = 0) =>
