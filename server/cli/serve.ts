@@ -26,6 +26,8 @@ function dropUnusedConnectionsOnClose(server: Api): void {
 
 /** Runs the API, the web app and the background work until told to stop. */
 export async function serve(settings: Settings, demo: boolean): Promise<void> {
+  // A full disk or a reader that has gone costs lines of the log, not the server.
+  for (const stream of [process.stdout, process.stderr]) stream.on("error", () => {});
   await checkAddress(settings);
   if (demo) console.log("Starting the demo…");
   const parts = await openParts(settings);

@@ -60,6 +60,14 @@ test("a second server on the same folder is refused, and the first goes on", asy
   expect((await kari.get("/cases")).status).toBe(200);
 });
 
+test("it goes on when its log can no longer be written", async () => {
+  const email = "ukjent@example.com";
+  smtp.refused.add(email);
+  server.stopReading();
+  for (let failure = 0; failure < 3; failure++) expect((await kari.post("/auth/code", { email })).status).toBe(503);
+  expect((await kari.get("/cases")).status).toBe(200);
+});
+
 test("SIGTERM finishes a request in flight, and its message and the session outlive the restart", async () => {
   const spare = connect(server.settings.PORT, "127.0.0.1").on("error", () => {});
   const sending = request(`${server.url}/cases/${filed.id}/messages`, {

@@ -52,6 +52,7 @@ export async function startServerProcess({ env = {}, args = [], cli = BUILT_CLI 
     settings,
     pid: () => running.child.pid,
     output: () => running.output(),
+    stopReading: () => running.child.stdout.destroy(),
     printed: (pattern) => running.printed(pattern),
     async start() {
       running = launch(["serve", ...args], settings, cli);
