@@ -28,8 +28,8 @@ export default function App(): ReactElement | null {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <I18nextProvider i18n={i18n}>
         <RuntimeContext value={runtime}>
-          {status === "failed" ? (
-            <CannotStart onRetry={retry} />
+          {status !== "ready" ? (
+            <CannotStart cause={status} onRetry={retry} />
           ) : (
             <AccountProvider occupancy={occupancy}>
               <Navigator />

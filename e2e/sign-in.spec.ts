@@ -154,3 +154,10 @@ test("a case's link survives a change of address and a reload during sign-in", a
   await expect(page.getByRole("heading", { name: filed.title })).toBeVisible();
   await expect(page).toHaveURL(`/case/${filed.id}`);
 });
+
+test("a page that the browser holds to be insecure asks for HTTPS, and for no address", async ({ page }) => {
+  await page.addInitScript(() => Object.defineProperty(window, "isSecureContext", { value: false }));
+  await page.goto("/");
+  await expect(page.getByText("starts with https://")).toBeVisible();
+  await expect(emailField(page)).toHaveCount(0);
+});

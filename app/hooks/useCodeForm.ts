@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { asFailure, RequestFailure } from "@/lib/api/failure";
-import { newPendingCode, type PendingCode } from "@/lib/auth/pendingCode";
+import { newPendingCode, waitFromNow, type PendingCode } from "@/lib/auth/pendingCode";
 import { codeAfterEdit } from "@/lib/auth/typedCode";
 import { askForCode, redeemCode } from "@/services/signIn";
 import { useOneAtATime } from "./useOneAtATime";
@@ -49,7 +49,7 @@ export function useCodeForm({ address }: PendingCode): CodeForm {
     onError: (error, { code }) => {
       const verdict = asFailure(error).problem?.code;
       if (verdict === "code_locked") pendingCodes.amend({ locked: true });
-      if (verdict === "code_expired") pendingCodes.amend({ valid: { since: Date.now(), seconds: 0 } });
+      if (verdict === "code_expired") pendingCodes.amend({ valid: waitFromNow(0) });
       if (verdict && VERDICTS.includes(verdict) && form.getValues("code") === code) form.setValue("code", "");
     },
   });
@@ -66,7 +66,7 @@ export function useCodeForm({ address }: PendingCode): CodeForm {
     },
     onError: (error) => {
       const seconds = asFailure(error).retryAfterSeconds;
-      if (seconds) pendingCodes.amend({ resend: { since: Date.now(), seconds } });
+      if (seconds) pendingCodes.amend({ resend: waitFromNow(seconds) });
     },
   });
 

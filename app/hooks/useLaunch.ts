@@ -10,7 +10,7 @@ import { createI18n } from "@/locales";
 import { eraseUnsent } from "./eraseUnsent";
 
 type Parts = { runtime: Runtime; i18n: i18n; occupancy: Occupancy };
-type Status = "reading" | "ready" | "failed";
+type Status = "reading" | "ready" | "unreadable" | "insecure";
 
 function createParts(): Parts {
   const occupancy = createOccupancy();
@@ -29,8 +29,9 @@ export function useLaunch(): Parts & { status: Status; retry: () => void } {
 
   const restore = useCallback(() => {
     runtime.restore().then(
-      () => setStatus("ready"),
-      () => setStatus("failed"),
+      // A page served over plain HTTP, other than on localhost, lacks the locks and ids that sending needs.
+      () => setStatus(globalThis.isSecureContext === false ? "insecure" : "ready"),
+      () => setStatus("unreadable"),
     );
   }, [runtime]);
 

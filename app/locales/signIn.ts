@@ -43,8 +43,14 @@ export const signInTexts = bothLanguages(
     tooManyRequests: "Too many requests just now. Try again in {{wait}}.",
     mailUnavailable: "We could not send the email. Check the address, and try again in a moment.",
     notStored: "The code is right, but the sign-in could not be saved on this device. Free up space and try again.",
-    cannotStart: "The app could not read its storage",
-    cannotStartHint: "Check that the device has free space, and that this app or site may store data.",
+    unreadable: {
+      title: "The app could not read its storage",
+      hint: "Check that the device has free space, and that this app or site may store data.",
+    },
+    insecure: {
+      title: "This address is not secure",
+      hint: "Open the app at an address that starts with https://, or on localhost.",
+    },
   },
   {
     intro: "Følg reklamasjonene dine, svar butikken og send bilder av feilen – alt på ett sted.",
@@ -88,7 +94,13 @@ export const signInTexts = bothLanguages(
     tooManyRequests: "For mange forespørsler akkurat nå. Prøv igjen om {{wait}}.",
     mailUnavailable: "Vi fikk ikke sendt e-posten. Sjekk adressen, og prøv igjen om litt.",
     notStored: "Koden er riktig, men innloggingen kunne ikke lagres på enheten. Frigjør plass og prøv igjen.",
-    cannotStart: "Appen fikk ikke lest lagringen sin",
-    cannotStartHint: "Sjekk at enheten har ledig plass, og at appen eller nettstedet får lagre data.",
+    unreadable: {
+      title: "Appen fikk ikke lest lagringen sin",
+      hint: "Sjekk at enheten har ledig plass, og at appen eller nettstedet får lagre data.",
+    },
+    insecure: {
+      title: "Denne adressen er ikke sikker",
+      hint: "Åpne appen på en adresse som begynner med https://, eller på localhost.",
+    },
   },
 );

@@ -4,17 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { StateCard } from "@/components/common/StateCard";
 import { SignInFrame } from "./SignInFrame";
 
+type Props = { cause: "unreadable" | "insecure"; onRetry: () => void };
+
 /** Shown in place of Welcome, since storage that cannot be read does not mean that nobody is signed in. */
-export function CannotStart({ onRetry }: { onRetry: () => void }): ReactElement {
+export function CannotStart({ cause, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <SignInFrame>
       <View style={styles.middle}>
         <StateCard
           icon="alert-circle-outline"
-          title={t("signIn.cannotStart")}
-          hint={t("signIn.cannotStartHint")}
-          onRetry={onRetry}
+          title={t(`signIn.${cause}.title`)}
+          hint={t(`signIn.${cause}.hint`)}
+          onRetry={cause === "unreadable" ? onRetry : undefined}
         />
       </View>
     </SignInFrame>

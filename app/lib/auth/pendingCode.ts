@@ -22,14 +22,12 @@ export function secondsLeft({ since, seconds }: Wait, now: number): number {
   return now < since ? 0 : Math.max(0, Math.ceil(seconds - (now - since) / 1000));
 }
 
+export function waitFromNow(seconds: number): Wait {
+  return { since: Date.now(), seconds };
+}
+
 export function newPendingCode(address: string, { expiresInSeconds, resendInSeconds }: CodeSent): PendingCode {
-  const now = Date.now();
-  return {
-    address,
-    valid: { since: now, seconds: expiresInSeconds },
-    resend: { since: now, seconds: resendInSeconds },
-    locked: false,
-  };
+  return { address, valid: waitFromNow(expiresInSeconds), resend: waitFromNow(resendInSeconds), locked: false };
 }
 
 const ID = "current";

@@ -1,8 +1,29 @@
 import { screen } from "@testing-library/react-native";
-import { bringToFront, CODE_FIELD, fill, launchApp, launchSignedIn, phone, press } from "../support/app";
-import { sendToBackground, signIn, skipTime, standIn, waitUntilGone } from "../support/app";
-import { codeField, deleteOnAnotherDevice, guessWrongly, launchToCodeEntry, launchWithCase } from "./steps";
-import { leave, resendButton, seeCases, seeWelcome } from "./steps";
+import {
+  bringToFront,
+  CODE_FIELD,
+  fill,
+  launchApp,
+  launchSignedIn,
+  phone,
+  press,
+  sendToBackground,
+  signIn,
+  skipTime,
+  standIn,
+  waitUntilGone,
+} from "../support/app";
+import {
+  codeField,
+  deleteOnAnotherDevice,
+  guessWrongly,
+  launchToCodeEntry,
+  launchWithCase,
+  leave,
+  resendButton,
+  seeCases,
+  seeWelcome,
+} from "./steps";
 
 test("acceptance 1: an address with no cases sees the empty state", async () => {
   await launchSignedIn();

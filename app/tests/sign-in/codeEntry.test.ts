@@ -1,10 +1,31 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { AccessibilityInfo, BackHandler, Platform } from "react-native";
-import { bringToFront, CODE_FIELD, EMAIL_FIELD, fill, killApp, launchApp, phone, press } from "../support/app";
-import { relaunchApp, sendToBackground, skipTime, standIn, waitUntilGone } from "../support/app";
-import { codeField, guesses, guessWrongly, launchToCodeEntry, resendButton } from "./steps";
-import { seeCases, seeWelcome, useUpCodes } from "./steps";
+import {
+  bringToFront,
+  CODE_FIELD,
+  EMAIL_FIELD,
+  fill,
+  killApp,
+  launchApp,
+  phone,
+  press,
+  relaunchApp,
+  sendToBackground,
+  skipTime,
+  standIn,
+  waitUntilGone,
+} from "../support/app";
+import {
+  codeField,
+  guesses,
+  guessWrongly,
+  launchToCodeEntry,
+  resendButton,
+  seeCases,
+  seeWelcome,
+  useUpCodes,
+} from "./steps";
 
 const countdown = () => screen.queryByText(/^Available in/);
 

@@ -1,8 +1,21 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from "expo-secure-store";
 import { createRuntime } from "@/lib/runtime";
-import { bringToFront, EMAIL_FIELD, killApp, launchApp, launchSignedIn, phone, press } from "../support/app";
-import { relaunchApp, sendToBackground, setAirplaneMode, skipTime, standIn, waitUntilGone } from "../support/app";
+import {
+  bringToFront,
+  EMAIL_FIELD,
+  killApp,
+  launchApp,
+  launchSignedIn,
+  phone,
+  press,
+  relaunchApp,
+  sendToBackground,
+  setAirplaneMode,
+  skipTime,
+  standIn,
+  waitUntilGone,
+} from "../support/app";
 import { appProcess } from "../support/process";
 import { launchWithCase, seeWelcome } from "./steps";
 

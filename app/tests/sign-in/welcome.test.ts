@@ -1,6 +1,19 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { askForCode, bringToFront, CODE_FIELD, EMAIL_FIELD, fill, launchApp, phone, press } from "../support/app";
-import { relaunchApp, setAirplaneMode, signIn, skipTime, standIn } from "../support/app";
+import {
+  askForCode,
+  bringToFront,
+  CODE_FIELD,
+  EMAIL_FIELD,
+  fill,
+  launchApp,
+  phone,
+  press,
+  relaunchApp,
+  setAirplaneMode,
+  signIn,
+  skipTime,
+  standIn,
+} from "../support/app";
 import { leave, seeCases, seeWelcome, useUpCodes } from "./steps";
 
 const emailField = () => screen.getByLabelText(EMAIL_FIELD);

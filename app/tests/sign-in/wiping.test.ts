@@ -1,8 +1,21 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { quarteredPhoto } from "../../../server/tests/support/images";
-import { bringToFront, confirm, fill, killApp, launchApp, launchSignedIn, phone, press } from "../support/app";
-import { sendToBackground, setAirplaneMode, signIn, skipTime, standIn } from "../support/app";
+import {
+  bringToFront,
+  confirm,
+  fill,
+  killApp,
+  launchApp,
+  launchSignedIn,
+  phone,
+  press,
+  sendToBackground,
+  setAirplaneMode,
+  signIn,
+  skipTime,
+  standIn,
+} from "../support/app";
 import { listFakeFiles } from "../support/photoFakes";
 import { picker } from "../support/photoFakes/picker";
 import { deleteOnAnotherDevice, launchWithCase, leave, seeCases, seeWelcome } from "./steps";
