@@ -19,7 +19,9 @@ export function ShopHeading({ shop, count, onNewCase }: Props): ReactElement {
           <Text variant="header" heading={2} style={styles.name}>
             {shop.name}
           </Text>
-          <Text variant="meta">{t("cases.count", { count })}</Text>
+          <Text variant="meta" style={styles.count}>
+            {t("cases.count", { count })}
+          </Text>
         </View>
         {shop.supportsNewCases && (
           <Button
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
   rest: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
   shop: { flexDirection: "row", alignItems: "baseline", flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: space.sm },
   name: { flexShrink: 1 },
+  count: { flexShrink: 0 },
   // The target keeps its full height by reaching over its neighbours.
   button: { maxWidth: "100%", marginVertical: -space.md, paddingHorizontal: 0 },
 });
