@@ -9,7 +9,7 @@ export const bubble = (page, text) => page.getByTestId("message").filter({ hasTe
 
 export async function openCase(page, filed) {
   await caseRow(page, filed).click();
-  await expect(page.getByRole("heading", { name: filed.title })).toBeAttached();
+  await expect(page.getByTestId("timeline").getByRole("heading", { name: filed.title })).toBeAttached();
 }
 
 /** Every route of the API, and none of the web app's own files. A page cannot reload while the browser is offline. */
