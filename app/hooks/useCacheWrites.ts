@@ -6,7 +6,7 @@ import { addFiledCase, addSentMessage, refreshCase } from "@/lib/cache/caseWrite
 type CacheWrites = {
   messageSent: (message: Message, attachments: Attachment[]) => Promise<void>;
   caseFiled: (filed: Case) => Promise<void>;
-  /** The server has refused something, so the cached case is probably out of date. */
+  /** Fetches the case and the list again. */
   caseChanged: (caseId: string) => void;
 };
 

@@ -14,6 +14,9 @@ import { Milestone } from "./Milestone";
 
 type Props = { entry: TimelineEntry; shopName: string };
 
+/** Entries are made anew whenever the history changes, so they are compared by content. */
+const sameContent = (one: Props, other: Props): boolean => JSON.stringify(one) === JSON.stringify(other);
+
 export const TimelineItem = memo(function TimelineItem({ entry, shopName }: Props): ReactElement {
   const { t } = useTranslation();
   const time = dayAndTime(entry.at, useLanguage().language);
@@ -45,6 +48,6 @@ export const TimelineItem = memo(function TimelineItem({ entry, shopName }: Prop
       {!own && body !== "" && <Translatable message={message} />}
     </MessageFrame>
   );
-});
+}, sameContent);
 
 const styles = StyleSheet.create({ sent: { flexDirection: "row", alignItems: "center", gap: space.xs } });

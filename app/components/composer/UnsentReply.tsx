@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MessageFrame } from "@/components/cases/MessageFrame";
@@ -11,7 +11,7 @@ import { SendStatus } from "./SendStatus";
 import { wasSubmitted } from "./sendingWords";
 
 /** A reply that the shop does not have, in the place and size that it will have once sent. */
-export function UnsentReply({ unsent }: { unsent: Unsent }): ReactElement {
+export const UnsentReply = memo(function UnsentReply({ unsent }: { unsent: Unsent }): ReactElement {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const when = wasSubmitted(unsent) ? dayAndTime(unsent.createdAt, language) : t("sending.draftLabel");
@@ -33,6 +33,6 @@ export function UnsentReply({ unsent }: { unsent: Unsent }): ReactElement {
       <PhotoGrid photos={unsent.photos} />
     </MessageFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({ status: { maxWidth: "88%" } });

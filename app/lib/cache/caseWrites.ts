@@ -45,7 +45,6 @@ export async function addSentMessage(client: QueryClient, message: Message, atta
       attachments: [...history.attachments, ...attachments],
     };
   });
-  refreshCase(client, message.caseId);
 }
 
 export async function addFiledCase(client: QueryClient, filed: Case): Promise<void> {

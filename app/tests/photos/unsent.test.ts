@@ -189,3 +189,20 @@ test("from launch to a sent photo, every request goes to our own origin", async 
   await waitFor(() => expect(standIn.count("/thumbnail")).toBe(1));
   expect(new Set(phone.urls.map((url) => new URL(url).origin))).toEqual(new Set([standIn.gate.url]));
 });
+
+test("a row of waiting replies fetches the case again only after the last", async () => {
+  const { caseId, shop } = await openCase();
+  standIn.gate.switchTo({ mode: "unavailable", matching: "POST .*/messages" });
+  const texts = ["En", "To", "Tre", "Fire", "Fem", "Seks"];
+  for (const text of texts) await send(text);
+  await shownIn("En", "The service is not answering right now.");
+  await shop.reply(caseId, "Nytt fra butikken");
+  const fetchesBefore = standIn.count(`GET /cases/${caseId}`);
+
+  standIn.gate.switchTo();
+  await press("Try again");
+  await shownIn("Seks", "Sent");
+  await screen.findByText("Nytt fra butikken");
+  // The app's periodic refresh and its offline copy may each add one.
+  expect(standIn.count(`GET /cases/${caseId}`) - fetchesBefore).toBeLessThanOrEqual(3);
+});
