@@ -34,5 +34,7 @@ const { handle } = new libheif.HeifDecoder()
   .find((image) => image.is_primary() && image.get_width() * image.get_height() === size.width * size.height);
 const layout = libheif.heif_chroma[channels === 4 ? "heif_chroma_interleaved_RGBA" : "heif_chroma_interleaved_RGB"];
 const decoded = await libheif.heif_js_decode_image2(handle, libheif.heif_colorspace.heif_colorspace_RGB, layout);
+// A tile that is missing or damaged is only a warning, and leaves a hole in the picture.
+if (libheif._heif_image_get_decoding_warnings(decoded.image.$$.ptr, 0, 0, 0) > 0) throw new Error("A tile is lost.");
 const result = shrunk(decoded.channels[0]);
 parentPort.postMessage(result, [result.pixels.buffer]);

@@ -34,6 +34,7 @@ describe("a stored photo", () => {
     ["WebP", () => quarteredPhoto({ format: "webp", orientation: 6 })],
     ["a Display P3 JPEG", () => quarteredPhoto({ profile: "p3" })],
     ["a Display P3 HEIC", images.heicPhoto],
+    ["a HEIC in tiles", images.tiledHeic],
     ["a HEIC of 64 megapixels", () => images.largeHeic(64)],
     [
       "a 16-bit PNG",
@@ -64,6 +65,13 @@ describe("a stored photo", () => {
     const { thumbnail } = await reencode(await quarteredPhoto({ orientation: 6 }));
     expect(await inspectPhoto(thumbnail)).toEqual({ ...clean, width: 360, height: 480, quarters: UPRIGHT });
   });
+});
+
+test.each([
+  ["cut off", images.tiledHeic().subarray(0, -40)],
+  ["zeros, as after a broken download", Buffer.concat([images.tiledHeic().subarray(0, -40), Buffer.alloc(40)])],
+])("a HEIC is refused, and not stored with holes, when its last tiles are %s", async (_name, file) => {
+  await expect(reencode(file)).rejects.toMatchObject({ problem: { code: "unsupported_image" } });
 });
 
 test("exactly 64 megapixels is taken, and one more row is not", async () => {

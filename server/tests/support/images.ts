@@ -43,6 +43,9 @@ export function quarteredPhoto({
 /** The same quarters in a 96x64 Display P3 HEIC. sharp cannot write HEIC, so this one was made with `heif-enc`. */
 export const heicPhoto = () => readFileSync(new URL("quarters.heic", import.meta.url));
 
+/** The same quarters as four tiles, which is how phones store a HEIC. Made with libheif's `add_image_tile`. */
+export const tiledHeic = () => readFileSync(new URL("quarters-tiled.heic", import.meta.url));
+
 /** The same quarters in sRGB at 12 or 64 megapixels, also made with `heif-enc`. */
 export const largeHeic = (megapixels) => readFileSync(new URL(`quarters-${megapixels}mp.heic`, import.meta.url));
 

@@ -25,9 +25,22 @@ async function decode(file: Blob): Promise<ImageBitmap | null> {
   const images = new libheif.HeifDecoder().decode(bytes);
   const image = images.find((candidate) => candidate.is_primary()) ?? images[0];
   if (!image) return null;
-  const blank = new ImageData(image.get_width(), image.get_height(), { colorSpace: colourSpaceOf(bytes) });
-  const pixels = await new Promise<ImageData | null>((resolve) => image.display(blank, resolve));
-  return pixels && createImageBitmap(pixels);
+  const decoded = await libheif.heif_js_decode_image2(
+    image.handle,
+    libheif.heif_colorspace.heif_colorspace_RGB,
+    libheif.heif_chroma.heif_chroma_interleaved_RGBA,
+  );
+  if (!decoded.image) return null;
+  try {
+    // A tile that is missing or damaged is only a warning, and leaves a hole in the picture.
+    if (libheif._heif_image_get_decoding_warnings(decoded.image.$$.ptr, 0, 0, 0) > 0) return null;
+    const [{ data, stride, width, height }] = decoded.channels;
+    const pixels = new ImageData(width, height, { colorSpace: colourSpaceOf(bytes) });
+    for (let y = 0; y < height; y++) pixels.data.set(data.subarray(y * stride, y * stride + width * 4), y * width * 4);
+    return createImageBitmap(pixels);
+  } finally {
+    libheif.heif_image_release(decoded.image);
+  }
 }
 
 /** A file is answered with its upright pixels, and a failure with null. */
@@ -35,8 +48,5 @@ self.onmessage = async ({ data, ports: [reply] }: MessageEvent<Blob>) => {
   const bitmap = await decode(data).catch(() => null);
   reply?.postMessage(bitmap, bitmap ? [bitmap] : []);
 };
-
-// The decoder works in a timer, where running out of memory would otherwise leave the page waiting.
-self.onunhandledrejection = ({ reason }) => reportError(reason);
 
 self.postMessage("ready");
