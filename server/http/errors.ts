@@ -1,6 +1,7 @@
 import { INPUT_FAULTS } from "@complaint-tracker/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { ANSWER_HEADERS } from "./headers";
+import { notJson } from "./jsonBody";
 import { REQUEST_LIMITS } from "./limits";
 import { isOutage } from "./outage";
 import { invalidField, notFound, Refusal, unavailable } from "./refusal";
@@ -17,9 +18,7 @@ function refusalOf(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) return refusalOfInput(error);
   if (error.statusCode === 413) return new Refusal("too_large", `The body is over ${REQUEST_LIMITS.jsonBytes} bytes.`);
-  if (error.statusCode && error.statusCode < 500) {
-    return new Refusal("invalid_input", "The body must be valid JSON, sent as application/json.", { field: "body" });
-  }
+  if (error.statusCode && error.statusCode < 500) return notJson();
   if (isOutage(error)) return unavailable(error);
   return new Refusal("internal_error", "The server failed.", {}, { cause: error });
 }

@@ -72,6 +72,18 @@ test("JSON at the depth limit, or with a byte order mark, is taken", async () =>
     expect((await sendRaw("/auth/code", JSON_TYPE, body)).status).toBe(200);
 });
 
+test.each(["application/json", "application/x-www-form-urlencoded", "text/plain"])(
+  "an empty body counts as none, also when it is labelled %s",
+  async (type) => {
+    const [kari, shop] = [await server.signIn(), await server.addShop()];
+    const read = `/cases/${(await shop.fileCase(kari.email)).id}/read`;
+    const headers = { "content-type": type, authorization: `Bearer ${kari.session.accessToken}` };
+    expect((await sendRaw(read, headers, "upTo=now")).body).toMatchObject({ code: "invalid_input", field: "body" });
+    for (const path of [read, "/auth/sign-out"]) expect((await kari.post(path, undefined, headers)).status).toBe(204);
+    expect((await kari.get("/me")).status).toBe(401);
+  },
+);
+
 test("the longest message fits, even with every character escaped", async () => {
   const shop = await server.addShop();
   const { id } = await shop.fileCase("kari@example.com");

@@ -55,6 +55,13 @@ test("exactly 10 MB is taken", async () => {
   expect((await kari.upload(path, paddedTo(smallPhoto, PHOTO_LIMITS.bytes))).status).toBe(201);
 });
 
+test("a photo sent as the bare body is told to come in a form", () =>
+  expectNothingStoredBy(async () => {
+    const { outgoing, answer } = await beginUpload(smallPhoto, { "content-type": "image/jpeg" });
+    outgoing.end(smallPhoto);
+    expect((await answer).body).toMatchObject({ field: "file", detail: expect.stringContaining("multipart") });
+  }));
+
 function formOf(...entries) {
   const form = new FormData();
   for (const [name, value] of entries) form.append(name, value);
