@@ -25,7 +25,11 @@ export function diskStorage(folder: string): Storage {
         await rm(partialOf(key), { force: true });
         throw error;
       }
-      await Promise.all([parent, folder, dirname(resolve(folder))].map(syncFolder));
+      await Promise.all([parent, folder].map(syncFolder));
+      // The folder above need not be ours to open. Then the operator made ours, and its entry is not new.
+      await syncFolder(dirname(resolve(folder))).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== "EACCES") throw error;
+      });
     },
     get: (key) =>
       readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) => {

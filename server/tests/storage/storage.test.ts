@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { mkdir, mkdtemp, readdir, rm, stat, writeFile } from "node:fs/promises";
+import { chmod, mkdir, mkdtemp, readdir, rm, stat, writeFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -30,6 +30,21 @@ describe("disk storage", () => {
     await diskStorage(join(root, "private")).put("ab/c.jpg", randomBytes(1));
     const modes = await Promise.all(["", "ab", "ab/c.jpg"].map((path) => stat(join(root, "private", path))));
     expect(modes.map(({ mode }) => mode & 0o777)).toEqual([0o700, 0o700, 0o600]);
+  });
+
+  test("works inside a folder that may be entered but not listed, as /home often is", async () => {
+    const home = await mkdtemp(join(tmpdir(), "home-"));
+    const user = process.geteuid();
+    onTestFinished(async () => {
+      process.seteuid(user);
+      await chmod(home, 0o700).then(() => rm(home, { recursive: true }));
+    });
+    await chmod(home, 0o333);
+    // Root may list any folder.
+    if (user === 0) process.seteuid(65534);
+    const storage = diskStorage(join(home, "data"));
+    await storage.put("secrets.json", Buffer.from("{}"));
+    expect(String(await storage.get("secrets.json"))).toBe("{}");
   });
 
   test("never shows a write that was cut short, and removes it with its key", async () => {
