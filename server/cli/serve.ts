@@ -1,8 +1,6 @@
-import type { Socket } from "node:net";
 import { startJobs } from "../background";
 import { buildServer } from "../buildServer";
 import { embeddedUpkeep } from "../db/embedded";
-import type { Api } from "../http/api";
 import { notificationJobs } from "../notifications/jobs";
 import { photoJobs } from "../photos/jobs";
 import { signInJobs } from "../sign-in/jobs";
@@ -17,13 +15,6 @@ function stopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
 }
 
-/** Browsers open connections ahead of need. Node does not count those as idle, and would wait for them. */
-function dropUnusedConnectionsOnClose(server: Api): void {
-  const sockets = new Set<Socket>();
-  server.server.on("connection", (socket) => sockets.add(socket.on("close", () => sockets.delete(socket))));
-  server.addHook("preClose", async () => sockets.forEach((socket) => socket.bytesRead === 0 && socket.destroy()));
-}
-
 /** Runs the API, the web app and the background work until told to stop. */
 export async function serve(settings: Settings, demo: boolean): Promise<void> {
   // A full disk or a reader that has gone costs lines of the log, not the server.
@@ -33,7 +24,6 @@ export async function serve(settings: Settings, demo: boolean): Promise<void> {
   const parts = await openParts(settings);
   if (demo) await prepareDemo(parts, settings.localUrl);
   const server = await buildServer(parts);
-  dropUnusedConnectionsOnClose(server);
   const told = stopSignal();
   await server.listen({ host: settings.HOST, port: settings.PORT });
   const jobs = [...notificationJobs, ...signInJobs, ...photoJobs, ...(settings.DATABASE_URL ? [] : [embeddedUpkeep])];

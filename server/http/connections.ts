@@ -38,7 +38,11 @@ export function endSilentRequests(server: FastifyInstance): void {
 
 /** Node ends only the connections that are idle when it starts to close. This ends each of the rest after its answer. */
 export function finishRequestsOnClose(server: FastifyInstance): void {
+  const sockets = new Set<Socket>();
+  server.server.on("connection", (socket) => sockets.add(socket.on("close", () => sockets.delete(socket))));
   server.addHook("preClose", async () => {
+    // Browsers open connections ahead of need, and Node does not count those as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
     const idle = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
     const deadline = setTimeout(
       () => server.server.closeAllConnections(),
