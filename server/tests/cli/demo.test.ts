@@ -47,6 +47,17 @@ test("the commands that it prints answer as the shop, and the mail about that is
   await demo.printed(/Mail to kari@example\.com: .*FE-20418/);
 });
 
+test("the shop in the manual can be added beside the demo's, and named by one word", async () => {
+  const manual = readFileSync(new URL("../../../docs/shops.md", import.meta.url), "utf8");
+  const [, name, orgNumber] = /shops add "(.+)" (.+)/.exec(manual);
+  for (const args of [
+    ["add", name, orgNumber],
+    ["rotate-key", name.split(" ")[0]],
+  ]) {
+    expect(await launch(["shops", ...args], { DATA_DIR: demo.dataDir }).ended).toMatchObject({ code: 0 });
+  }
+});
+
 test("seeding that is cut short leaves nothing, and the next start seeds it all", async ({ onTestFinished }) => {
   const folder = await temporaryFolder();
   vi.stubEnv("DATA_DIR", folder);

@@ -43,14 +43,14 @@ test("the commands of the shops' page work as they stand", { timeout: 180_000 },
 
   const printed = await readFile(join(folder, "printed"), "utf8");
   expect(printed).toMatch(/"status":"awaiting_customer".*"body":"Ser pakningen slik ut\?"/);
-  expect(printed).toMatch(/FE-1001 +awaiting_customer/);
+  expect(printed).toMatch(/SE-1001 +awaiting_customer/);
   expect(await inspectPhoto(await readFile(join(folder, "fetched.jpg")))).toMatchObject({ width: 48, height: 32 });
   const kari = await server.signIn("kari@example.com");
   expect((await succeeded(kari.get("/cases"))).shops).toMatchObject([
     {
-      name: "Fjellvik Elektro AS",
+      name: "Solbakk Elektro AS",
       supportsNewCases: false,
-      cases: [{ reference: "FE-1002", purchaseDate: "2025-12-24", status: "approved", unreadCount: 2 }],
+      cases: [{ reference: "SE-1002", purchaseDate: "2025-12-24", status: "approved", unreadCount: 2 }],
     },
   ]);
 });
