@@ -86,5 +86,7 @@ export async function embeddedDefault(own) {
 export async function postgresAndDisk(own) {
   const mail = await startMail(own);
   const { url } = own(await startPostgres());
-  return { instances: [await startInstance(mail, { DATABASE_URL: url, SECRET: randomToken() }, own)] };
+  const { MALLOC_MMAP_THRESHOLD_ } = process.env;
+  const env = { DATABASE_URL: url, SECRET: randomToken(), MALLOC_MMAP_THRESHOLD_ };
+  return { instances: [await startInstance(mail, env, own)] };
 }
