@@ -7,14 +7,14 @@ import { space } from "@/constants/design";
 import { useUnsentActions } from "@/hooks/useUnsent";
 import type { Unsent } from "@/lib/outbox/views";
 import { CopyButton } from "./CopyButton";
-import { wasSubmitted } from "./sendingWords";
+import { canRetry } from "./sendingWords";
 
 export function FailedActions({ unsent }: { unsent: Unsent }): ReactElement {
   const { t } = useTranslation();
-  const { id, text, photos, reason } = unsent;
+  const { id, text, photos } = unsent;
   const { retry, remove, sendWithoutFailedPhotos } = useUnsentActions();
   const [removing, setRemoving] = useState(false);
-  const retriable = wasSubmitted(unsent) && reason !== "not_found";
+  const retriable = canRetry(unsent);
   const unusable = photos.filter(({ fault }) => fault).length;
   const somethingLeft = text !== "" || unusable < photos.length;
 

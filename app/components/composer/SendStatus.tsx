@@ -5,6 +5,7 @@ import { Announcement } from "@/components/common/Announcement";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { colors, radius, space, tones, type Tone } from "@/constants/design";
+import { useOnline } from "@/hooks/useRuntime";
 import { useSendProgress } from "@/hooks/useUnsent";
 import type { Unsent, UnsentState } from "@/lib/outbox/views";
 import { stateText } from "./sendingWords";
@@ -21,11 +22,14 @@ const LOOKS: Record<UnsentState, { tone: Tone; icon: IconName }> = {
 /** Says that the shop does not have the item, and why. */
 export function SendStatus({ unsent }: { unsent: Unsent }): ReactElement {
   const { t } = useTranslation();
-  const { tone, icon } = LOOKS[unsent.state];
+  const online = useOnline();
+  // The outbox learns of a lost connection from a request, and makes none while it waits for a photo.
+  const state = unsent.state === "sending" && !online ? "offline" : unsent.state;
+  const { tone, icon } = LOOKS[state];
   const { ink, fill } = tones[tone];
-  const failed = unsent.state === "failed";
-  const sending = unsent.state === "sending";
-  const words = stateText(t, unsent);
+  const failed = state === "failed";
+  const sending = state === "sending";
+  const words = stateText(t, { ...unsent, state });
   const title = sending ? words : t(failed ? "sending.notSent" : "sending.notSentYet");
   return (
     <View style={[styles.status, { backgroundColor: fill }]}>

@@ -30,6 +30,10 @@ export function textFault(t: TFunction, fault: string | undefined, limit: number
   return fault === "too_long" || fault === "control_character" ? t(`sending.draft.${fault}`, { limit }) : undefined;
 }
 
+export function canRetry(unsent: Unsent): boolean {
+  return unsent.state === "failed" && unsent.reason !== "not_found" && wasSubmitted(unsent);
+}
+
 /** False for a draft that is shown because it has nowhere to go: Send was never tapped, so it has no time. */
 export function wasSubmitted({ createdAt }: Unsent): boolean {
   return Date.parse(createdAt) > 0;

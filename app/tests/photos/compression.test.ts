@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { inspectPhoto, quarteredPhoto, transparentPng, UPRIGHT } from "../../../server/tests/support/images";
-import { fill, press, relaunchApp, standIn } from "../support/app";
+import { fill, press, relaunchApp, setAirplaneMode, standIn } from "../support/app";
 import { listFakeFiles, readFakeFile } from "../support/photoFakes";
 import { bitmaps, holdDecoding } from "../support/photoFakes/bitmaps";
 import {
@@ -45,9 +45,29 @@ test.each([
   },
 );
 
-test("HEIC bytes under a .jpg name leave as a real JPEG", async () => {
+test.each([
+  ["Library", ["IMG_1.jpg", "IMG_1.HEIC", "IMG_1.png", "IMG_1.webp", "IMG_1.gif"]],
+  ["Camera", [null]],
+])("HEIC and JPEG bytes from the %s are uploaded as real JPEGs, whatever their names", async (source, names) => {
   await openCase();
-  expect(await compressedOnPhone(heic)).toMatchObject({ format: "jpeg", width: 96, height: 64, hasMetadata: false });
+  const jpeg = await quarteredPhoto({ width: 96, height: 64 });
+  for (const bytes of [heic, jpeg])
+    await pick(
+      names.map((name) => ({ name, bytes })),
+      source,
+    );
+  const append = FormData.prototype.append;
+  const uploaded = [];
+  const spy = jest.spyOn(FormData.prototype, "append").mockImplementation(function (name, part) {
+    if (part.uri) uploaded.push(readFakeFile(part.uri));
+    append.call(this, name, part);
+  });
+  await send("Ekte JPEG");
+  await shownIn("Ekte JPEG", "Sent");
+  spy.mockRestore();
+  expect(await Promise.all(uploaded.map(inspectPhoto))).toMatchObject(
+    Array(2 * names.length).fill({ format: "jpeg", width: 96, height: 64, hasMetadata: false }),
+  );
 });
 
 test("black on a transparent PNG reaches the shop as black on white", async () => {
@@ -96,6 +116,15 @@ test("each photo shows that it is being prepared, while typing and Send stay ava
   await shownIn("Sendt før de var klare", "Sent");
   expect((await received()).map(widthsOf)).toEqual([[100, 101]]);
   expect(screen.getByLabelText(REPLY)).toHaveDisplayValue("Neste");
+});
+
+test("a reply that waits for its photo with no connection says that the shop has not received it", async () => {
+  await openCase();
+  holdDecoding();
+  setAirplaneMode(true);
+  await pick(await smallPhotos(1));
+  await send("Venter på begge deler");
+  await shownIn("Venter på begge deler", /^The shop has not received this/);
 });
 
 test("photos sent while compressing, and then killed, compress at the next launch and arrive", async () => {

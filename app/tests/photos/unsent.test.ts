@@ -107,6 +107,17 @@ test("a proxy's own 413 page fails the reply with the reason, and does not hold 
   expect(await received()).toEqual([{ body: "Bare tekst", photos: [] }]);
 });
 
+test("a failed bubble is itself a button that retries, and a pending one is not", async () => {
+  const { received } = await openCase();
+  await queueOffline("Trykk her", 1);
+  expect(screen.queryByRole("button", { name: "Retry this reply" })).toBeNull();
+  standIn.gate.switchTo({ mode: 413, matching: "POST .*/attachments", times: 1 });
+  setAirplaneMode(false);
+  await press("Retry this reply");
+  await shownIn("Trykk her", "Sent");
+  expect((await received()).map(widthsOf)).toEqual([[100]]);
+});
+
 test("a queued file that is gone fails visibly, and the message is not sent without it", async () => {
   const { received } = await openCase();
   await queueOffline("Med bilde", 1);
@@ -143,7 +154,7 @@ test("a draft in a case that has closed stays to be copied, with no retry that w
 
   await shownIn("Aldri sendt", "You · Draft");
   expect(screen.getByRole("button", { name: "Copy" })).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  expect(screen.queryByRole("button", { name: /Try again|Retry/ })).toBeNull();
 });
 
 test("when the shop deletes the case while a reply waits, a row in the list keeps the text, with Copy and Remove", async () => {
