@@ -2,6 +2,7 @@ import { CODE_LIMITS, codeRequestSchema, readableEmail, type CodeRequest } from 
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useMutation } from "@tanstack/react-query";
 import { useForm, type UseFormReturn } from "react-hook-form";
+import { Keyboard, Platform } from "react-native";
 import { useStore } from "zustand";
 import { asFailure, type RequestFailure } from "@/lib/api/failure";
 import { newPendingCode } from "@/lib/auth/pendingCode";
@@ -36,6 +37,8 @@ export function useEmailForm(): EmailForm {
   });
   const request = useMutation({
     mutationFn: (email: string) => askForCode(http, { email, language }),
+    // Android does not announce a keyboard that stays open, so Code entry would make no room for it.
+    onMutate: () => void (Platform.OS === "android" && Keyboard.dismiss()),
     onSuccess: (sent, email) => pendingCodes.keep(newPendingCode(email, sent)),
   });
   const submit = useOneAtATime(form.handleSubmit(({ email }) => request.mutateAsync(email)));

@@ -1,5 +1,6 @@
 import { useRef, type RefObject } from "react";
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/constants/design";
 
 type Watched = { ref: RefObject<View | null>; onLayout: (event: LayoutChangeEvent) => void };
@@ -20,11 +21,13 @@ export function useFormInView(): FormInView {
   const scroller = useRef<ScrollView>(null);
   const form = useRef<View>(null);
   const last = useRef({ offset: 0, room: 0, form: 0 });
+  // The foot of the room lies under the home bar, or as far under the keyboard.
+  const clearance = useSafeAreaInsets().bottom + space.sm;
 
   function reveal(): void {
     room.current?.measureInWindow((_x, roomTop, _width, roomHeight) =>
       form.current?.measureInWindow((_formX, top, _formWidth, height) => {
-        const distance = top - roomTop + Math.min(height + space.sm - roomHeight, 0);
+        const distance = top - roomTop + Math.min(height + clearance - roomHeight, 0);
         if (distance > 0) scroller.current?.scrollTo({ y: last.current.offset + distance, animated: false });
       }),
     );

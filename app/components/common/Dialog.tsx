@@ -26,8 +26,16 @@ export function Dialog({ icon, title, text, danger, confirm, cancelLabel, onClos
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.scrim}
         contentContainerStyle={[
           styles.centre,

@@ -6,6 +6,7 @@ import { colors, sizes, space } from "@/constants/design";
 import { IconButton } from "./IconButton";
 import { Mark } from "./Mark";
 import { Text } from "./Text";
+import { useColumnStyle } from "./useColumnStyle";
 
 export type HeaderProps = {
   title: string;
@@ -18,9 +19,10 @@ export type HeaderProps = {
 export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const column = useColumnStyle();
   return (
     <View role="banner" style={[styles.band, { paddingTop: top }]}>
-      <View style={styles.bar}>
+      <View style={[column, styles.bar]}>
         {onBack ? (
           <IconButton kind="onNavy" icon="arrow-back-outline" label={t("common.back")} onPress={onBack} />
         ) : (
@@ -43,15 +45,12 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  band: { alignItems: "center", backgroundColor: colors.navy },
+  band: { backgroundColor: colors.navy },
   bar: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    width: "100%",
-    maxWidth: sizes.column,
     minHeight: sizes.header,
-    paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },
   titles: { flex: 1, marginLeft: space.xs },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, space } from "@/constants/design";
 import { Header, type HeaderProps } from "./Header";
 import { KeyboardFrame } from "./KeyboardFrame";
+import { useColumnStyle } from "./useColumnStyle";
 
 type Props = HeaderProps & {
   children: ReactNode;
@@ -35,9 +36,8 @@ export function Page({ children, footer, ...header }: Props): ReactElement {
   );
 }
 
-/** The centred column, with the gutter. */
 export function Column({ style, ...rest }: ViewProps): ReactElement {
-  return <View {...rest} style={[styles.column, style]} />;
+  return <View {...rest} style={[useColumnStyle(), style]} />;
 }
 
 /** A column whose first card reaches up into the navy of the header. */
@@ -64,7 +64,6 @@ export function PageScroll({ overlap, children, ...rest }: ScrollProps): ReactEl
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   main: { flex: 1 },
-  column: { width: "100%", maxWidth: sizes.column, alignSelf: "center", paddingHorizontal: space.gutter },
   navy: { height: sizes.overlap, backgroundColor: colors.navy },
   overlapping: { marginTop: -sizes.overlap },
   scrolled: { gap: space.md, paddingBottom: space.lg },
