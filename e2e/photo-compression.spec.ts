@@ -79,14 +79,14 @@ test("HEIC under a .jpg name, wide-gamut colours and transparency arrive as they
   ]);
 });
 
-test("a HEIC photo chosen with no connection waits, and is sent when its decoder can be loaded", async ({
+test("a HEIC photo chosen with no connection holds up no other photo, and is sent when its decoder can be loaded", async ({
   page,
   context,
   shop,
   filed,
 }) => {
   await context.setOffline(true);
-  await choosePhotos(page, [asFile(await quarteredPhoto()), asFile(heicPhoto(), "IMG_0002.HEIC")]);
+  await choosePhotos(page, [asFile(heicPhoto(), "IMG_0002.HEIC"), asFile(await quarteredPhoto())]);
   await sendReply(page, "Uten nett");
   await expectPictures(page, 1);
   await context.setOffline(false);

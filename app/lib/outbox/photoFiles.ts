@@ -12,6 +12,9 @@ export class PhotoFailure extends Error {
   }
 }
 
+/** `compress` cannot open this kind of photo yet, since its decoder is still to be downloaded. */
+export class DecoderNotLoaded extends Error {}
+
 /** What FormData takes as a file: a Blob in a browser, a reference on a phone. */
 export type FormPart = Blob | { uri: string; name: string; type: string };
 

@@ -147,6 +147,18 @@ describe("compression", () => {
     expect(network.requests).toEqual([]);
   });
 
+  test("goes on past photos that wait for their decoder, and takes those up when it has come", async () => {
+    device.fails = (access, number) => access === "decoder" && number < 10;
+    await world.send("Hei", upTo(10));
+    await clock.pass(60_000);
+    expect(device.compressions).toEqual([10]);
+    expect(world.states()).toEqual(["sending"]);
+
+    device.fails = () => false;
+    await world.untilSent();
+    expect(await world.received()).toEqual([{ text: "Hei", photos: upTo(10) }]);
+  });
+
   test("gives up a photo that has killed the app three times, until a tap", async () => {
     await world.send("Hei", [1]);
     for (const tries of upTo(3)) {

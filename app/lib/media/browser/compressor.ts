@@ -1,13 +1,31 @@
 import { fittedSize, PHOTO_LIMITS } from "@complaint-tracker/contract";
-import { PhotoFailure } from "@/lib/outbox/photoFiles";
+import { DecoderNotLoaded, PhotoFailure } from "@/lib/outbox/photoFiles";
 import type { CanvasJob } from "./canvasWorker";
 import { takeWebpOrientation } from "./webpOrientation";
-import { openWorkerLine } from "./workerLine";
+import { openWorkerLine, type WorkerLine } from "./workerLine";
+
+/** Other photos wait this long for the HEIC decoder's download, which then goes on without them. */
+const DECODER_PATIENCE_MS = 2000;
+
+let download: [Promise<WorkerLine>, Promise<void>] | undefined;
+
+async function takeHeicDecoder(): Promise<WorkerLine> {
+  download ??= [
+    openWorkerLine(() => new Worker(new URL("./heicWorker", window.location.href))),
+    new Promise((resolve) => setTimeout(resolve, DECODER_PATIENCE_MS)),
+  ];
+  const [opening] = download;
+  // A decoder that has failed to start is not waited for either: `opening` then rejects.
+  const settled = await Promise.race(download).then(Boolean, () => true);
+  if (!settled) throw new DecoderNotLoaded();
+  download = undefined;
+  return opening;
+}
 
 /** Its worker is closed after each photo, since WebAssembly never gives memory back. */
 async function decodeHeic(file: Blob): Promise<ImageBitmap | null> {
   if (!/^ftyp(he[ivm].|m[is]f1)$/.test(await file.slice(4, 12).text())) return null;
-  const decoder = await openWorkerLine(() => new Worker(new URL("./heicWorker", window.location.href)));
+  const decoder = await takeHeicDecoder();
   return decoder.ask<ImageBitmap>(file).finally(decoder.close);
 }
 

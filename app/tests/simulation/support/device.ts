@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createDeviceSession } from "@/lib/auth/session";
 import { eraseOutbox } from "@/lib/outbox/erase";
 import { createOutbox } from "@/lib/outbox/outbox";
-import { PhotoFailure } from "@/lib/outbox/photoFiles";
+import { DecoderNotLoaded, PhotoFailure } from "@/lib/outbox/photoFiles";
 import { sendingTransport } from "@/services/sending";
 import { PHOTO_BYTES } from "./network";
 
@@ -91,6 +91,7 @@ export function virtualDevice({ clock, network, backend, random }) {
         adopt: ({ uri }, name) => access("adopt", Number(uri), () => put(name, Number(uri), 4_000_000)),
         async compress(original, name) {
           const number = await access("open", original, () => find(original).number);
+          if (device.fails("decoder", number)) throw new DecoderNotLoaded();
           device.compressions.push(number);
           // A kill from here on leaves half a file.
           put(name, 0, 1);
