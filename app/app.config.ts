@@ -64,7 +64,8 @@ const config: ExpoConfig = {
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: NAVY }],
-    "expo-localization",
+    // Android would otherwise mirror the English screens on a phone that is set to Arabic, Persian or Urdu.
+    ["expo-localization", { supportsRTL: false }],
   ],
 };
 

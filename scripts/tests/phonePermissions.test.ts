@@ -50,6 +50,10 @@ test("Android backs up nothing of the app's", () => {
   expect(generated("android/app/src/main/AndroidManifest.xml")).toContain('android:allowBackup="false"');
 });
 
+test("Android does not mirror the screens on a phone in a right-to-left language", () => {
+  expect(generated("android/app/src/main/res/values/strings.xml")).toMatch(/ExpoLocalization_supportsRTL[^>]*>false</);
+});
+
 test("iOS may ask for the camera and photos alone, and says why in English and Norwegian", () => {
   const usages = ["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"];
   expect(matches(generated("ios/Mycases/Info.plist"), /<key>(\w+UsageDescription)</g).sort()).toEqual(usages);

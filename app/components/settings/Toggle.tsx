@@ -14,7 +14,8 @@ type Props = { label: string; on: boolean; onChange: (on: boolean) => void };
 export function Toggle({ label, on, onChange }: Props): ReactElement {
   return (
     <Switch
-      aria-label={label}
+      // A phone's switch ignores aria-label.
+      accessibilityLabel={label}
       value={on}
       onValueChange={onChange}
       trackColor={{ true: colors.navy, false: colors.fieldEdge }}

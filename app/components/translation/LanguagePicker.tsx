@@ -20,6 +20,8 @@ export function LanguagePicker({ codes, chosen, onChange }: Props): ReactElement
         accessibilityLabel={t("translation.target")}
         selectedValue={chosen}
         onValueChange={onChange}
+        // Android's own is white in dark mode.
+        dropdownIconColor={colors.link}
         itemStyle={styles.item}
         style={onWeb ? [fieldStyles.box, styles.select] : styles.item}
       >

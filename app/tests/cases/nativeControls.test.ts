@@ -3,6 +3,7 @@ import { Picker } from "@react-native-picker/picker";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
+import { colors } from "@/constants/design";
 import { press, relaunchApp, setAirplaneMode, standIn } from "../support/app";
 import { launchWithCase, MESSAGE, openCase, waitUntilStored } from "./scene";
 
@@ -52,6 +53,15 @@ test("the picker and the switch in Settings save to the server", async () => {
   await waitFor(async () =>
     expect(await succeeded(elsewhere.get("/me"))).toMatchObject({ translateTo: "pl", notifyByEmail: false }),
   );
+});
+
+test("a screen reader gets the switch's name, and the picker's arrow has its own colour", async () => {
+  await launchWithCase();
+  await press("Settings");
+  expect(await screen.findByLabelText("Email notifications")).toHaveProp("accessibilityLabel", "Email notifications");
+  await press(/Default translation language/);
+  await screen.findByTestId("language-picker");
+  expect(screen.UNSAFE_getByType(Picker).props.dropdownIconColor).toBe(colors.link);
 });
 
 test("the support row opens the mail app", async () => {
