@@ -71,3 +71,10 @@ for (const language of ["en", "nb"]) {
     });
   });
 }
+
+test("a long reference does not push the status out of a case's header", async ({ page, signIn, email, shop }) => {
+  const filed = await shop.fileCase(email, { reference: "REK-2027-8f14e45f-ceea-467f-a0e6-5c1b7d2a9e03" });
+  await signIn();
+  await openCase(page, filed);
+  await expect(page.getByRole("banner").getByText(filed.reference)).toHaveText(/^Received/);
+});

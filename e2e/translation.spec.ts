@@ -51,6 +51,25 @@ test("the picker names over thirty languages, and starts at the default from Set
   expect(names).toEqual(expect.arrayContaining(["Deutsch", "Lietuvių", "Українська", "العربية", "简体中文"]));
 });
 
+test("the picker waits for a slow default, and offers no other language meanwhile", async ({
+  page,
+  message,
+  api,
+  email,
+}) => {
+  await (await api.signIn(email)).patch("/me", { translateTo: "pl" });
+  const held = [];
+  await page.route("**/me", (route) => void held.push(route));
+  const offered = page.waitForResponse("**/translation/languages");
+  await button(message, "Translate").click();
+  await offered;
+  await expect.poll(() => storedText(page)).toContain("zh-Hans");
+  await expect(page.getByRole("dialog")).toContainText("Loading");
+
+  await Promise.all(held.map((route) => route.continue()));
+  await expect(page.getByRole("combobox")).toHaveValue("pl");
+});
+
 test("Arabic runs from right to left, and the original does not", async ({ page, message }) => {
   await translateInto(page, "العربية");
   await expect(message.getByText("[nb>ar]")).toHaveCSS("direction", "rtl");

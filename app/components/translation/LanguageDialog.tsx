@@ -23,14 +23,14 @@ export function LanguageDialog({ title, action, only, initial, onChoose, onClose
   const { t } = useTranslation();
   const offered = useOfferedLanguages();
   const online = useOnline();
-  const usual = useUser().data?.translateTo;
+  const user = useUser();
   const [picked, setPicked] = useState(initial);
   const codes = byOwnName(only ?? offered.data ?? []);
-  const chosen = [picked, usual, "en", codes[0]].find((code) => code && codes.includes(code));
+  const chosen = [picked, user.data?.translateTo, "en", codes[0]].find((code) => code && codes.includes(code));
   const frame = { icon: "language-outline", title, onClose } as const;
 
+  if (user.isLoading || (!chosen && offered.isFetching)) return <Dialog {...frame} text={t("common.loading")} />;
   if (!chosen) {
-    if (offered.isFetching) return <Dialog {...frame} text={t("common.loading")} />;
     if (!online) return <Dialog {...frame} text={t("common.needsConnection")} />;
     if (!offered.isError) return <Dialog {...frame} text={t("translation.noEngine")} />;
     const retry = { label: t("common.retry"), onPress: () => void offered.refetch() };

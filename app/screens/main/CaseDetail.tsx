@@ -46,7 +46,7 @@ export default function CaseDetail({ navigation, route }: ScreenProps<"CaseDetai
   return (
     <Page
       title={facts && shopName ? shopName : title}
-      subtitle={facts ? [history?.reference, status].filter(Boolean).join(" · ") : undefined}
+      subtitle={facts ? [status, history?.reference].filter(Boolean).join(" · ") : undefined}
       onBack={navigation.goBack}
       actions={<RefreshButton {...manual} />}
       footer={facts && footer}
