@@ -175,3 +175,35 @@ test("a reply to a case that closed meanwhile can be copied and removed", async 
   await button(page.getByRole("dialog"), "Remove").click();
   await expect(bubble(page, "For sent")).toBeHidden();
 });
+
+test("a tap on a failed bubble's photo or text retries it, as does the keyboard", async ({
+  page,
+  gate,
+  shop,
+  filed,
+}) => {
+  const uploads = () => gate.requests.filter((request) => /^POST .*attachments$/.test(request)).length;
+  gate.switchTo({ mode: 413, matching: "POST .*/attachments", times: 3 });
+  await choosePhotos(page, await numberedPhotos(1));
+  await sendReply(page, "Trykk her");
+  const retry = button(page, "Retry this reply");
+  for (const [at, part] of [page.getByTestId("picture"), page.getByText("Trykk her")].entries()) {
+    await expect(retry).toBeVisible();
+    // Forced, since the button that lies over the part is what should take the tap.
+    await part.click({ force: true });
+    await expect.poll(uploads).toBe(at + 2);
+  }
+  await retry.press("Enter");
+  await expectSentWithPhoto(page, "Trykk her");
+  expect(await widthsAtShop(shop, filed)).toEqual([400]);
+});
+
+test("the file chooser opens within the tap itself, and not after a wait", async ({ page, filed: _open }) => {
+  const causes = await page.evaluateHandle(() => {
+    const seen = [];
+    HTMLInputElement.prototype.click = () => seen.push(window.event?.type);
+    return seen;
+  });
+  await button(page, "Library").click();
+  await expect.poll(() => causes.jsonValue()).toEqual(["click"]);
+});

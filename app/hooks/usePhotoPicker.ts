@@ -27,8 +27,7 @@ export function usePhotoPicker(draft: Draft): PhotoPicker {
     setPicking(source);
     setReport(null);
     try {
-      await draft.notePickerOpen();
-      const { photos, problem } = await pickPhotos(source, draft.room);
+      const { photos, problem } = await pickPhotos(source, draft.room, draft.notePickerOpen);
       setReport({ source, problem, ...(await draft.addPhotos(photos)) });
       discardPicked(photos);
     } finally {

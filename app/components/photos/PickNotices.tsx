@@ -31,9 +31,8 @@ export function PickNotices({ draft, picker: { report, clearReport } }: Props): 
 
   return (
     <>
-      {(problem === "full" || overLimit > 0) && draft.room <= 0 && (
-        <DismissibleNotice tone="info" text={limitText} onDismiss={clearReport} />
-      )}
+      {/* Also with none over the limit: Android's older picker drops those without a word. */}
+      {report && draft.room <= 0 && <DismissibleNotice tone="info" text={limitText} onDismiss={clearReport} />}
       {failures.length > 0 && <DismissibleNotice tone="danger" text={failures.join("\n")} onDismiss={clearReport} />}
       {draft.rejected.map((photo) => (
         <DismissibleNotice

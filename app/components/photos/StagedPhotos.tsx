@@ -7,13 +7,25 @@ import { colors, radius } from "@/constants/design";
 import type { LocalPhoto } from "@/lib/outbox/views";
 import { PhotoTile } from "./PhotoTile";
 import { PhotoViewer } from "./PhotoViewer";
+import { DOUBLE_TAP_MS } from "./stage";
 
 type Props = { photos: LocalPhoto[]; side: number; onRemove: (photoId: string) => void };
+
+/** The next photo slides into a removed one's place, where the second half of a double tap would remove it too. */
+function firstTapFilter(): (place: number) => boolean {
+  let last = { place: -1, at: 0 };
+  return (place) => {
+    const before = last;
+    last = { place, at: performance.now() };
+    return place !== before.place || last.at - before.at > DOUBLE_TAP_MS;
+  };
+}
 
 /** A draft's photos, as tiles for the parent to lay out. */
 export function StagedPhotos({ photos, side, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<number | null>(null);
+  const [isFirstTap] = useState(firstTapFilter);
   return (
     <>
       {photos.map((photo, index) => (
@@ -27,7 +39,7 @@ export function StagedPhotos({ photos, side, onRemove }: Props): ReactElement {
           />
           <Tappable
             aria-label={t("photos.remove", { number: index + 1 })}
-            onPress={() => onRemove(photo.id)}
+            onPress={() => isFirstTap(index) && onRemove(photo.id)}
             style={styles.remove}
           >
             <View style={styles.disc}>

@@ -3,7 +3,7 @@ import { Animated, PanResponder, type GestureResponderEvent, type PanResponderGe
 import { followed, keptInFrame, WHOLE, zoomedAt, type Point, type Pose } from "./zoom";
 
 const TAP_SLOP = 8;
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_ZOOM = 2.5;
 /** A swipe turns the page after this share of the width, or at this speed in points a millisecond. */
 const TURN = { share: 0.2, speed: 0.5 };

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { pickerFolder } from "./picker";
 
 const cacheFolder = (): Directory => new Directory(Paths.cache, "sent-photos");
 
@@ -19,7 +20,7 @@ export async function cachedImageUri(name: string, download: () => Promise<Array
 
 /** Also removes what the picker and the compressor have left behind. */
 export async function clearImageCaches(): Promise<void> {
-  const leftovers = ["ImagePicker", "ImageManipulator"].map((name) => new Directory(Paths.cache, name));
+  const leftovers = [pickerFolder(), new Directory(Paths.cache, "ImageManipulator")];
   for (const folder of [cacheFolder(), ...leftovers]) if (folder.exists) folder.delete();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -20,14 +20,32 @@ const PROBLEMS: Record<string, PickProblem | undefined> = {
   ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: "no_camera",
 };
 
+/** Where the picker puts its copies, and where Android's camera app writes. */
+export const pickerFolder = (): Directory => new Directory(Paths.cache, "ImagePicker");
+
+function leftByPicker(): File[] {
+  const folder = pickerFolder();
+  return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+}
+
 /** For a file of unknown type Android gives no copy but the user's own, which must be neither moved nor deleted. */
 function photosOf({ assets }: ImagePickerResult): PickedPhoto[] {
   return (assets ?? []).map(({ uri, type, fileName }) => ({ uri: type === "image" ? uri : "", label: fileName ?? "" }));
 }
 
-/** Opens the camera, or the library for up to `room` photos. The system's library picker needs no permission. */
-export async function pickPhotos(source: PhotoSource, room: number): Promise<PickOutcome> {
+/**
+ * Opens the camera, or the library for up to `room` photos. The system's library picker needs no permission.
+ * `noteOpen` stores whom the photos are for, in case the app is killed meanwhile.
+ */
+export async function pickPhotos(
+  source: PhotoSource,
+  room: number,
+  noteOpen: () => Promise<void>,
+): Promise<PickOutcome> {
   try {
+    // What lies there after a kill must be from this pick.
+    for (const file of leftByPicker()) file.delete();
+    await noteOpen();
     if (source === "library") {
       const several = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: room };
       return { photos: photosOf(await launchImageLibraryAsync({ ...UNTOUCHED, ...several })) };
@@ -45,8 +63,12 @@ export function discardPicked(photos: PickedPhoto[]): void {
   for (const file of photos.flatMap(({ uri }) => (uri ? [new File(uri)] : []))) if (file.exists) file.delete();
 }
 
-/** What was picked while Android had killed the app behind the picker. It is handed over once. */
+/**
+ * What was picked while the system had killed the app behind the picker. Expo hands it over only if Android destroyed
+ * the activity first and the process after. In the other cases the camera's file is still in the picker's folder.
+ */
 export async function pendingPhotos(): Promise<PickedPhoto[]> {
   const result = await getPendingResultAsync();
-  return result && "assets" in result ? photosOf(result) : [];
+  if (result && "assets" in result) return photosOf(result);
+  return leftByPicker().flatMap(({ uri, size }) => (size > 0 ? [{ uri, label: "" }] : []));
 }

@@ -1,7 +1,10 @@
 import type { PickedPhoto } from "@/lib/outbox/photoFiles";
 import type { PhotoSource, PickOutcome } from "./pickOutcome";
 
-/** Expo's web picker drops the whole choice over one file of unknown type, which HEIC is on Windows. */
+/**
+ * Expo's web picker drops the whole choice over one file of unknown type, which HEIC is on Windows.
+ * Nothing is awaited before the chooser opens, since a browser allows that only as the answer to a tap.
+ */
 export function pickPhotos(source: PhotoSource): Promise<PickOutcome> {
   const input = Object.assign(document.createElement("input"), { type: "file", hidden: true, accept: "image/*" });
   if (source === "camera") input.setAttribute("capture", "environment");

@@ -16,8 +16,8 @@ const fresh = () => ({
   failWith: null,
   /** The next launch never returns, as when Android kills the app behind it. What was picked is then pending. */
   killsApp: false,
-  /** Android's old document picker lets the user choose more than `selectionLimit`. */
-  ignoresLimit: false,
+  /** Whether Expo knows of the pick after that kill. Either way, its file is in the picker's folder. */
+  remembers: true,
   pending: null,
 });
 
@@ -31,10 +31,10 @@ export function resetPicker() {
 const coded = (code) => Object.assign(new Error(code), { code });
 
 function launch({ allowsMultipleSelection, selectionLimit = 0 }) {
-  const { next, failWith, killsApp, ignoresLimit } = picker;
+  const { next, failWith, killsApp, remembers } = picker;
   Object.assign(picker, { next: [], failWith: null, killsApp: false });
   if (failWith) throw coded(failWith);
-  const most = allowsMultipleSelection ? (!ignoresLimit && selectionLimit) || Infinity : 1;
+  const most = allowsMultipleSelection ? selectionLimit || Infinity : 1;
   const assets = next.slice(0, most).map(({ name = null, bytes, ownUri }) => ({
     uri: ownUri ?? writeCacheFile("ImagePicker", `${randomUUID()}.jpeg`, bytes),
     fileName: name,
@@ -44,7 +44,9 @@ function launch({ allowsMultipleSelection, selectionLimit = 0 }) {
   }));
   const result = assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
   if (!killsApp) return result;
-  picker.pending = result.canceled ? null : result;
+  // The file for the camera to write to is made before the camera opens.
+  if (result.canceled) writeCacheFile("ImagePicker", `${randomUUID()}.jpg`, Buffer.alloc(0));
+  picker.pending = result.canceled || !remembers ? null : result;
   return new Promise(() => {});
 }
 
