@@ -1,6 +1,6 @@
-import type { User } from "@complaint-tracker/contract";
 import { useEffect } from "react";
 import type { Account } from "@/lib/auth/session";
+import { changeUser, readUser } from "@/services/user";
 import { useRuntime } from "./useRuntime";
 
 /**
@@ -12,9 +12,7 @@ export function useAccountSync({ http }: Account): void {
   useEffect(() => {
     async function agree(): Promise<void> {
       const { choice } = language.store.getState();
-      const { data: user } = await (choice?.unsaved
-        ? http.patch<User>("/me", { uiLanguage: choice.language })
-        : http.get<User>("/me"));
+      const user = await (choice?.unsaved ? changeUser(http, { uiLanguage: choice.language }) : readUser(http));
       if (user.languageChosen) language.adopt(user.uiLanguage, choice);
     }
     // In turn, so that the last choice is the last to be saved. A failure is made good at the next wake.

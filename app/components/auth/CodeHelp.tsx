@@ -1,17 +1,14 @@
-import * as Linking from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { colors, radius, space } from "@/constants/design";
-import { useSupportEmail } from "@/hooks/useSupportEmail";
+import { useSupport } from "@/hooks/useSupport";
 
 export function CodeHelp(): ReactElement {
   const { t } = useTranslation();
-  const supportEmail = useSupportEmail();
-  // With no mail app nothing opens, and the address is there to be read.
-  const write = (): void => void Linking.openURL(`mailto:${supportEmail}`).catch(() => {});
+  const support = useSupport();
   return (
     <View style={styles.box}>
       <Text weight="semibold" color="navy" heading={2}>
@@ -20,12 +17,12 @@ export function CodeHelp(): ReactElement {
       <Text variant="secondary" color="body">
         {t("signIn.helpSpam")}
       </Text>
-      {supportEmail !== undefined && (
-        <Tappable role="link" onPress={write} style={styles.support}>
+      {support && (
+        <Tappable role="link" onPress={support.write} style={styles.support}>
           <Text variant="secondary" color="body">
             {t("signIn.helpSupport")}{" "}
             <Text variant="secondary" weight="semibold" color="link" style={styles.address}>
-              {supportEmail}
+              {support.address}
             </Text>
           </Text>
         </Tappable>

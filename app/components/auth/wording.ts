@@ -1,5 +1,6 @@
 import { CODE_LIMITS } from "@complaint-tracker/contract";
 import type { TFunction } from "i18next";
+import { failureText } from "@/components/common/failureText";
 import type { RequestFailure } from "@/lib/api/failure";
 
 export function waitInWords(t: TFunction, seconds: number): string {
@@ -14,8 +15,7 @@ export function failureInWords(
   failure: RequestFailure,
   limit: "tooManyCodes" | "tooManyRequests",
 ): string {
-  if (failure.kind === "unreachable") return t("common.needsConnection");
   if (failure.problem?.code === "mail_unavailable") return t("signIn.mailUnavailable");
-  if (failure.status !== 429) return t("common.wentWrong");
+  if (failure.kind === "unreachable" || failure.status !== 429) return failureText(t, failure);
   return t(`signIn.${limit}`, { wait: waitInWords(t, failure.retryAfterSeconds ?? CODE_LIMITS.resendWaitSeconds) });
 }

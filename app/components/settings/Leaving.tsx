@@ -2,11 +2,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
+import { failureText } from "@/components/common/failureText";
 import { Notice } from "@/components/common/Notice";
 import { useAccount } from "@/hooks/useAccount";
 import { useDraftCount } from "@/hooks/useStoredDrafts";
 import { useUnsent } from "@/hooks/useUnsent";
-import { failureText } from "./failureText";
 import { SettingRow } from "./SettingRow";
 
 const ICONS = { signOut: "log-out-outline", deleteSignIn: "trash-outline" } as const;

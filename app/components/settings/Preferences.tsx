@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NotLoaded } from "@/components/cases/NotLoaded";
+import { failureText } from "@/components/common/failureText";
 import { Notice } from "@/components/common/Notice";
 import { LanguageDialog } from "@/components/translation/LanguageDialog";
 import { useUser, useUserChange } from "@/hooks/useUser";
 import { ownName } from "@/lib/languageNames";
-import { failureText } from "./failureText";
 import { SettingRow } from "./SettingRow";
 import { Toggle } from "./Toggle";
 

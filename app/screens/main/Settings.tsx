@@ -1,5 +1,4 @@
 import { readableEmail } from "@complaint-tracker/contract";
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,16 +13,14 @@ import { SettingRow } from "@/components/settings/SettingRow";
 import { space } from "@/constants/design";
 import { useAccount } from "@/hooks/useAccount";
 import { useLanguage } from "@/hooks/useRuntime";
-import { useSupportEmail } from "@/hooks/useSupportEmail";
+import { useSupport } from "@/hooks/useSupport";
 import type { ScreenProps } from "@/lib/navigation";
 
 export default function Settings({ navigation }: ScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation();
   const { address } = useAccount();
   const { language, chooseLanguage } = useLanguage();
-  const support = useSupportEmail();
-  // With no mail app to open, the address is still there to read.
-  const writeToSupport = (): void => void openURL(`mailto:${support}`).catch(() => {});
+  const support = useSupport();
 
   return (
     <Page title={t("settings.title")} onBack={navigation.goBack}>
@@ -49,8 +46,8 @@ export default function Settings({ navigation }: ScreenProps<"Settings">): React
         <SettingRow
           icon="help-buoy-outline"
           title={t("settings.appHelpTitle")}
-          hint={support ? t("settings.appHelp", { address: readableEmail(support) }) : t("settings.appHelpOffline")}
-          onPress={support ? writeToSupport : undefined}
+          hint={support ? t("settings.appHelp", { address: support.address }) : t("settings.appHelpOffline")}
+          onPress={support?.write}
         />
 
         <Text variant="title" heading={2} style={styles.section}>
