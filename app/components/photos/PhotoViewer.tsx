@@ -43,7 +43,13 @@ export function PhotoViewer({ photos: given, first, onClose }: Props): ReactElem
   );
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={labelOf(index)} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={["portrait", "landscape"]}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={labelOf(index)}
+      onRequestClose={onClose}
+    >
       <View testID="photo-stage" style={styles.stage} {...stage.handlers}>
         <Animated.View style={[styles.strip, strip]}>
           {photos.map(
@@ -61,9 +67,7 @@ export function PhotoViewer({ photos: given, first, onClose }: Props): ReactElem
           )}
         </Animated.View>
       </View>
-      <View
-        style={[styles.overlay, { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.gutter }]}
-      >
+      <View style={[styles.overlay, insets]}>
         <View style={styles.top}>
           <Announcement text={labelOf(index)} style={[styles.island, styles.counter]}>
             <Text variant="secondary" weight="semibold" color="onNavy">
@@ -103,10 +107,10 @@ const styles = StyleSheet.create({
   page: { position: "absolute", top: 0, bottom: 0 },
   overlay: {
     position: "absolute",
-    inset: 0,
     alignItems: "center",
     gap: space.md,
-    paddingHorizontal: space.gutter,
+    padding: space.gutter,
+    paddingTop: space.md,
     pointerEvents: "box-none",
   },
   top: {

@@ -1,5 +1,6 @@
 import { succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
 import { screen, waitFor } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { killApp, launchApp, phone, press, relaunchApp, skipTime, standIn, waitUntilGone } from "../support/app";
 import { wipeCacheFolder } from "../support/photoFakes/fileSystem";
 import { enterCase, listWithCase, previewsOf, smallPhotos } from "./scene";
@@ -78,4 +79,11 @@ test("a Wi-Fi login page is never kept as a thumbnail", async () => {
   await press("Photo 1 of 1 could not be loaded");
   await press("Close");
   await previewsOf(1);
+});
+
+test("the viewer turns with an iPhone, where a modal is otherwise upright only", async () => {
+  await listWithShopPhotos(1);
+  await enterCase();
+  await press("Photo 1 of 1");
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toEqual(["portrait", "landscape"]);
 });
