@@ -102,3 +102,6 @@ export const shadows = {
 } as const;
 
 export const opacity = { pressed: 0.8, disabled: 0.5 } as const;
+
+/** Two taps within this time are one double tap. */
+export const DOUBLE_TAP_MS = 300;

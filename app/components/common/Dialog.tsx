@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, shadows, sizes, space } from "@/constants/design";
+import { colors, DOUBLE_TAP_MS, shadows, sizes, space } from "@/constants/design";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import type { IconName } from "./Icon";
@@ -25,6 +25,13 @@ type Props = {
 export function Dialog({ icon, title, text, danger, confirm, cancelLabel, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  // A button that destroys something may open under the second half of a double tap.
+  const [tooSoon, setTooSoon] = useState(danger);
+  useEffect(() => {
+    const timer = setTimeout(() => setTooSoon(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       transparent
@@ -58,7 +65,9 @@ export function Dialog({ icon, title, text, danger, confirm, cancelLabel, onClos
               onPress={onClose}
               style={styles.button}
             />
-            {confirm && <Button kind={danger ? "danger" : "primary"} {...confirm} style={styles.button} />}
+            {confirm && (
+              <Button kind={danger ? "danger" : "primary"} {...confirm} disabled={tooSoon} style={styles.button} />
+            )}
           </View>
         </Card>
       </ScrollView>

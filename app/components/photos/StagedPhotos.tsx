@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Tappable } from "@/components/common/Tappable";
-import { colors, radius } from "@/constants/design";
+import { colors, DOUBLE_TAP_MS, radius } from "@/constants/design";
 import type { LocalPhoto } from "@/lib/outbox/views";
 import { PhotoTile } from "./PhotoTile";
 import { PhotoViewer } from "./PhotoViewer";
-import { DOUBLE_TAP_MS } from "./stage";
 
 type Props = { photos: LocalPhoto[]; side: number; onRemove: (photoId: string) => void };
 

@@ -1,9 +1,9 @@
 import type { PixelSize } from "@complaint-tracker/contract";
 import { Animated, PanResponder, type GestureResponderEvent, type PanResponderGestureState } from "react-native";
+import { DOUBLE_TAP_MS } from "@/constants/design";
 import { followed, keptInFrame, WHOLE, zoomedAt, type Point, type Pose } from "./zoom";
 
 const TAP_SLOP = 8;
-export const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_ZOOM = 2.5;
 /** A swipe turns the page after this share of the width, or at this speed in points a millisecond. */
 const TURN = { share: 0.2, speed: 0.5 };

@@ -1,7 +1,7 @@
 import { succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { File } from "expo-file-system";
-import { fill, phone, press, relaunchApp, setAirplaneMode, standIn, waitUntilGone } from "../support/app";
+import { confirm, fill, phone, press, relaunchApp, setAirplaneMode, standIn, waitUntilGone } from "../support/app";
 import { listFakeFiles } from "../support/photoFakes";
 import {
   bubbleOf,
@@ -30,7 +30,7 @@ async function queueOffline(text, photoCount = 0) {
 async function removeConfirmed() {
   await press("Remove");
   await screen.findByText("Remove without sending?");
-  fireEvent.press(screen.getAllByRole("button", { name: "Remove" }).at(-1));
+  await confirm("Remove");
 }
 
 test("acceptance 6: in airplane mode a reply is pending, and after reconnect it becomes sent", async () => {
@@ -186,7 +186,7 @@ test("signing out with unsent replies warns with their count, and leaves no phot
   await press("Settings");
   await press(/^Sign out/);
   await screen.findByText("2 replies have not been sent. They will be deleted from this device.");
-  fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+  await confirm("Sign out");
   await waitFor(() => expect(listFakeFiles()).toEqual([]));
 });
 

@@ -65,6 +65,15 @@ test.each(["Sign out", "Delete sign-in"])("%s leaves nothing on the phone, and n
   await waitFor(async () => expect((await session.get("/me")).status).toBe(401));
 });
 
+test("the second half of a double tap cannot confirm a deletion", async () => {
+  await launchSignedIn();
+  await press("Settings");
+  fireEvent.press(await screen.findByRole("button", { name: /^Delete sign-in/ }));
+  expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
+  await confirm("Delete");
+  await expectWiped();
+});
+
 test("a sign-in deleted on another device wipes this one at its next request", async () => {
   await fillThePhone();
   await deleteOnAnotherDevice();

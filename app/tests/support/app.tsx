@@ -45,7 +45,9 @@ export async function press(name) {
 
 /** Waits for the open dialog's button, and presses it. */
 export async function confirm(name) {
-  fireEvent.press(await waitFor(() => within(screen.UNSAFE_getByType(Modal)).getByRole("button", { name })));
+  fireEvent.press(
+    await waitFor(() => within(screen.UNSAFE_getByType(Modal)).getByRole("button", { name, disabled: false })),
+  );
 }
 
 /** Waits for the field, and replaces its text as a paste would. */
