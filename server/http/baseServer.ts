@@ -17,6 +17,7 @@ z.config(z.locales.en());
 export function baseServer({ log, rules }: Parts): Api {
   const server: Api = fastify({
     ...privateLogging(log),
+    routerOptions: { ignoreTrailingSlash: true },
     trustProxy: rules.trustProxy,
     bodyLimit: REQUEST_LIMITS.jsonBytes,
     connectionTimeout: REQUEST_LIMITS.silenceSeconds * 1000,

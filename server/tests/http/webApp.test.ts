@@ -32,6 +32,10 @@ test.each(Object.values(SCREEN_PATHS))("%s answers with the app's page, checked 
   expect(headers.get(SERVER_MARK_HEADER)).toBe("1");
 });
 
+test("a screen's address may end in a slash", async () => {
+  expect(String((await nobody.get("/settings/")).body)).toBe("<p>app</p>");
+});
+
 test("files with a hash in their name are kept for good, and sent compressed", async () => {
   for (const path of [SCRIPT, FONT])
     expect((await nobody.get(path)).headers.get("cache-control")).toContain("immutable");
