@@ -13,7 +13,8 @@ type NewestInView = {
 /** Keeps a scroll view at its end until the reader scrolls up. It goes there again when `lastWritten` is a new id. */
 export function useNewestInView(lastWritten: string | undefined): NewestInView {
   const ref = useRef<ScrollView>(null);
-  const place = useRef({ following: true, holding: false, offset: 0, height: 0 });
+  const place = useRef({ following: true, offset: 0, height: 0 });
+  const heldOffset = useRef<number>(undefined);
 
   const follow = (): void => {
     if (place.current.following) ref.current?.scrollToEnd({ animated: false });
@@ -26,7 +27,11 @@ export function useNewestInView(lastWritten: string | undefined): NewestInView {
   }, [lastWritten]);
 
   return {
-    holdPlace: () => void (place.current.holding = true),
+    holdPlace: () => {
+      // Scroll events are throttled, so the last one may be behind.
+      heldOffset.current = ref.current?.getNativeScrollRef()?.scrollTop;
+      place.current.following = false;
+    },
     scrollProps: {
       ref,
       scrollEventThrottle: 16,
@@ -35,13 +40,13 @@ export function useNewestInView(lastWritten: string | undefined): NewestInView {
         const atEnd = contentSize.height - layoutMeasurement.height - contentOffset.y < SLACK;
         // Content that grows also leaves the end behind, but only the reader scrolls upwards.
         if (atEnd || contentOffset.y < place.current.offset) place.current.following = atEnd;
-        if (!place.current.holding) place.current.offset = contentOffset.y;
+        place.current.offset = contentOffset.y;
       },
       onContentSizeChange: (_width, height) => {
-        const { holding, offset, height: before } = place.current;
-        place.current = { ...place.current, height, holding: false };
-        if (holding) ref.current?.scrollTo({ y: offset + height - before, animated: false });
-        else follow();
+        if (heldOffset.current === undefined) follow();
+        else ref.current?.scrollTo({ y: heldOffset.current + height - place.current.height, animated: false });
+        heldOffset.current = undefined;
+        place.current.height = height;
       },
     },
   };
