@@ -64,6 +64,7 @@ for (const language of ["en", "nb"]) {
         ["deleteSignIn.row", "deleteSignIn.text"],
       ]) {
         await page.getByRole("button", { name: t(`settings.${row}`) }).click();
+        await expect(page.getByRole("dialog").getByRole("button").last()).toBeEnabled();
         await check(page, t(`settings.${sign}`));
         await page.keyboard.press("Escape");
         await expect(page.getByRole("dialog")).toHaveCount(0);

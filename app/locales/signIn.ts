@@ -76,7 +76,7 @@ export const signInTexts = bothLanguages(
     confirm: "Logg inn",
     wrongCode_one: "{{code}} er ikke riktig kode. Du har 1 forsøk igjen.",
     wrongCode_other: "{{code}} er ikke riktig kode. Du har {{count}} forsøk igjen.",
-    locked: "Feil kode for mange ganger. Be om en ny kode for å prøve igjen.",
+    locked: "Du har brukt opp forsøkene. Be om en ny kode for å prøve igjen.",
     expired: "Koden er utløpt. Be om en ny.",
     resend: "Send ny kode",
     resendIn: "Tilgjengelig om {{wait}}",

@@ -32,6 +32,8 @@ async function attach(page, press, button, pictures) {
   ).toBeVisible();
 }
 
+const readyToConfirm = (page, name) => page.getByRole("dialog").getByRole("button", { name, disabled: false });
+
 test("signing in", async ({ page, t, press, shoot, smtp }) => {
   const address = page.getByRole("textbox", { name: t("signIn.email") });
   const code = page.getByRole("textbox", { name: t("signIn.code") });
@@ -107,7 +109,7 @@ test("reading cases", async ({ page, t, press, shoot, signIn, libreTranslate, tr
   const lastRow = page.getByRole("button", { name: t("settings.deleteSignIn.row") });
   await shoot("settings-help", lastRow, () => lastRow.scrollIntoViewIfNeeded());
   await lastRow.click();
-  await shoot("settings-delete", page.getByRole("dialog"));
+  await shoot("settings-delete", readyToConfirm(page, t("settings.deleteSignIn.confirm")));
 });
 
 test("sending", async ({ page, context, t, press, shoot, signIn, gate, translateInto }) => {
@@ -124,7 +126,7 @@ test("sending", async ({ page, context, t, press, shoot, signIn, gate, translate
   await shoot("cases-offline", t("cases.waiting", { count: 1 }));
   await press(t("settings.title"));
   await page.getByRole("button", { name: t("settings.signOut.row") }).click();
-  await shoot("settings-sign-out", page.getByRole("dialog"));
+  await shoot("settings-sign-out", readyToConfirm(page, t("settings.signOut.confirm")));
   await press(t("common.cancel"));
   await press(t("common.back"));
   await page.getByRole("button", { name: WASHER }).click();
