@@ -8,7 +8,7 @@ import { findItem, type OutboxStore } from "./state";
 
 /** A photo that has been begun this often without an outcome is taken to be what kills the app. */
 const MOST_BEGINNINGS = 3;
-const ASK_FOR_DECODER_MS = 2_000;
+const ASK_FOR_DECODER_MS = 1_000;
 
 const needsCompression = ({ compressed, fault }: OutgoingPhoto): boolean => !compressed && !fault;
 

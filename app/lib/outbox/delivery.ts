@@ -25,15 +25,23 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
   const { clock, files, transport } = parts;
   const link = { moves: 0 };
 
-  function whenCompressed(itemId: string, photoId: string, signal: AbortSignal): Promise<OutgoingPhoto> {
+  /** Takes from `waiting` the first photo whose compression has ended. Gives nothing when none is left. */
+  function takeCompressed(
+    itemId: string,
+    waiting: Set<string>,
+    signal: AbortSignal,
+  ): Promise<OutgoingPhoto | undefined> {
     return new Promise((resolve, reject) => {
       const check = (): void => {
-        const photo = findItem(store.getState(), itemId)?.photos.find(({ id }) => id === photoId);
-        if (photo && !photo.compressed && !photo.fault && !signal.aborted) return;
+        const photos = findItem(store.getState(), itemId)?.photos.filter(({ id }) => waiting.has(id)) ?? [];
+        const calledOff = signal.aborted || photos.length < waiting.size;
+        const ready = photos.find(({ compressed, fault }) => compressed || fault);
+        if (!calledOff && !ready && waiting.size > 0) return;
         unsubscribe();
         signal.removeEventListener("abort", check);
-        if (photo && !signal.aborted) resolve(photo);
-        else reject(new Error("The photo is no longer to be sent."));
+        if (calledOff) return reject(new Error("The photos are no longer to be sent."));
+        if (ready) waiting.delete(ready.id);
+        resolve(ready);
       };
       const unsubscribe = store.subscribe(check);
       signal.addEventListener("abort", check);
@@ -43,13 +51,12 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
 
   async function upload(
     { id: itemId, caseId }: Outgoing,
-    photoId: string,
+    { id: photoId, fault }: OutgoingPhoto,
     attempt: Attempt,
     onShare: (share: number) => void,
   ): Promise<Attachment> {
     const change = (fields: Partial<OutgoingPhoto>): Promise<boolean> =>
       records.update(itemId, (item) => withPhoto(item, photoId, fields));
-    const { fault } = await whenCompressed(itemId, photoId, attempt.signal);
     if (fault) throw new PhotoFailure(fault);
     // To the uploader a missing file looks like a network error, which would be retried for ever.
     const size = await files.sizeOf(compressedFile(photoId));
@@ -79,7 +86,7 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
   async function uploadAll(item: Outgoing, attempt: Attempt): Promise<Attachment[]> {
     const attachments = item.photos.map(({ uploaded }) => uploaded);
     const shares = attachments.map((uploaded): number => (uploaded ? 1 : 0));
-    const waiting = [...item.photos.entries()].filter(([, { uploaded }]) => !uploaded);
+    const waiting = new Set(item.photos.filter(({ uploaded }) => !uploaded).map(({ id }) => id));
     const failures: unknown[] = [];
 
     function showProgress(): void {
@@ -88,14 +95,16 @@ export function createDelivery(parts: OutboxParts, store: OutboxStore, records: 
     }
 
     async function uploadInRow(): Promise<void> {
-      for (let next = waiting.shift(); next && failures.length === 0; next = waiting.shift()) {
-        const [index, { id }] = next;
+      while (waiting.size > 0 && failures.length === 0) {
+        const photo = await takeCompressed(item.id, waiting, attempt.signal);
+        if (!photo || failures.length > 0) return;
+        const index = item.photos.findIndex(({ id }) => id === photo.id);
         const onShare = (share: number): void => {
           shares[index] = share;
           showProgress();
           attempt.onHeadway();
         };
-        attachments[index] = await upload(item, id, attempt, onShare);
+        attachments[index] = await upload(item, photo, attempt, onShare);
         onShare(1);
       }
     }

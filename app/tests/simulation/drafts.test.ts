@@ -152,6 +152,7 @@ describe("compression", () => {
     await world.send("Hei", upTo(10));
     await clock.pass(60_000);
     expect(device.compressions).toEqual([10]);
+    expect(device.stored()[0].photos.map(({ uploaded }) => uploaded !== null)).toEqual([...Array(9).fill(false), true]);
     expect(world.states()).toEqual(["sending"]);
 
     device.fails = () => false;

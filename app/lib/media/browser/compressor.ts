@@ -5,7 +5,7 @@ import { takeWebpOrientation } from "./webpOrientation";
 import { openWorkerLine, type WorkerLine } from "./workerLine";
 
 /** Other photos wait this long for the HEIC decoder's download, which then goes on without them. */
-const DECODER_PATIENCE_MS = 2000;
+const DECODER_PATIENCE_MS = 500;
 
 let download: [Promise<WorkerLine>, Promise<void>] | undefined;
 
