@@ -1,5 +1,5 @@
 import { succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { confirm, fill, phone, press, relaunchApp, setAirplaneMode, standIn, waitUntilGone } from "../support/app";
 import { listFakeFiles } from "../support/photoFakes";

@@ -3,7 +3,6 @@ import { readdirSync, readFileSync } from "node:fs";
 import { posix } from "node:path";
 import { succeeded } from "@complaint-tracker/stand-in/tests/apiDriver";
 import { screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { version } from "../../../package.json";
 import { enterCase, keptFiles, REPLY, send, shownIn, smallPhotos } from "../photos/scene";
 import { launchApp, phone, press, relaunchApp, setAirplaneMode, standIn } from "../support/app";
@@ -67,8 +66,7 @@ describe.each(releases)("what %s left on a phone", (release) => {
     await enterCase();
     expect(screen.getByLabelText(REPLY)).toHaveDisplayValue("Halvt svar");
     await shownIn("Avvist", /too large/);
-    const draftPhotos = Platform.OS === "android" ? [104, 105] : [104];
-    await screen.findByText(`${draftPhotos.length} of 10 photos`);
+    await screen.findByText("2 of 10 photos");
 
     await send();
     setAirplaneMode(false);
@@ -80,7 +78,7 @@ describe.each(releases)("what %s left on a phone", (release) => {
     expect(await received(shop, caseId)).toEqual([
       ["Lastet opp", 101],
       ["Blåbær på døra 🫐", 102],
-      ["Halvt svar", ...draftPhotos],
+      ["Halvt svar", 104, 105],
       ["Avvist", 100],
     ]);
     const filed = (await succeeded(shop.get("/shop/cases"))).cases.filter(({ id }) => id !== caseId);
