@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { SentPhotos } from "@/components/photos/SentPhotos";
+import { PhotoGrid } from "@/components/photos/PhotoGrid";
 import { Translatable } from "@/components/translation/Translatable";
 import { colors, space } from "@/constants/design";
 import { useLanguage } from "@/hooks/useRuntime";
@@ -44,7 +44,7 @@ export const TimelineItem = memo(function TimelineItem({ entry, shopName }: Prop
       language={language}
       below={own && sent}
     >
-      {photos.length > 0 && <SentPhotos attachments={photos} />}
+      {photos.length > 0 && <PhotoGrid photos={photos} />}
       {!own && body !== "" && <Translatable message={message} />}
     </MessageFrame>
   );
