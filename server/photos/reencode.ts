@@ -2,7 +2,7 @@ import { fittedSize, PHOTO_LIMITS, type PixelSize } from "@complaint-tracker/con
 import sharp from "sharp";
 import { unreadable, type ExaminedImage } from "./examine";
 import type { Variant } from "./files";
-import { heicAsPng } from "./heic";
+import { heicAsPng } from "./heic/heicAsPng";
 
 export type CleanPhoto = PixelSize & Record<Variant, Buffer>;
 

@@ -3,27 +3,24 @@ import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import { crc32, deflateSync } from "node:zlib";
-import { fittedSize, PHOTO_LIMITS, type PixelSize } from "@complaint-tracker/contract";
-import sharp, { type Metadata } from "sharp";
-
-// Node's types leave WebAssembly out.
-declare const WebAssembly: { compile: (bytes: Buffer) => Promise<unknown> };
+import { fittedSize, type PixelSize } from "@complaint-tracker/contract";
+import sharp, { type Channels, type Metadata } from "sharp";
+import { toRgb, type ColourCoding } from "./colours";
 
 const DECODER_FILE = "libheif-js/libheif-wasm/libheif.wasm";
 const DECODE_TIMEOUT_MS = 60_000;
 const PNG_HEADER_BYTES = 33;
 
-type Pixels = PixelSize & { pixels: Uint8ClampedArray };
+type Pixels = { samples: Uint8ClampedArray; channels: Channels; coding: ColourCoding };
 
 /** Compiled once, so that each thread starts with the code that the earlier ones had optimised. */
-let decoder: Promise<unknown> | undefined;
+let decoder: Promise<object> | undefined;
 
-/** Decodes to upright pixels, no smaller than the stored size, on a thread of its own whose memory goes when it ends. */
-async function decodePixels(file: Buffer, size: PixelSize, channels: number): Promise<Pixels> {
+/** Decodes to upright pixels of the fitted size, on a thread of its own whose memory goes when it ends. */
+async function decodePixels(file: Buffer, size: PixelSize, fitted: PixelSize): Promise<Pixels> {
   decoder ??= readFile(createRequire(import.meta.url).resolve(DECODER_FILE)).then(WebAssembly.compile);
-  const step = Math.max(1, Math.floor(Math.max(size.width, size.height) / PHOTO_LIMITS.longSide));
   const worker = new Worker(new URL("heic.worker.js", import.meta.url), {
-    workerData: { decoder: await decoder, file, size, channels, step },
+    workerData: { decoder: await decoder, file, size, fitted },
     execArgv: [],
     // The decoder prints what it finds wrong with a file. That stays out of the log.
     stdout: true,
@@ -47,11 +44,10 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
 }
 
 /** sharp reads a HEIC's header but not its pixels. This gives them at the stored size, with their colour profile. */
-export async function heicAsPng(file: Buffer, { width, height, hasAlpha, icc }: Metadata): Promise<Buffer> {
-  const channels = hasAlpha ? 4 : 3;
-  const { pixels, ...size } = await decodePixels(file, { width, height }, channels);
-  const png = await sharp(pixels, { raw: { ...size, channels } })
-    .resize({ ...fittedSize({ width, height }), fit: "fill" })
+export async function heicAsPng(file: Buffer, { width, height, icc }: Metadata): Promise<Buffer> {
+  const fitted = fittedSize({ width, height });
+  const { samples, channels, coding } = await decodePixels(file, { width, height }, fitted);
+  const png = await toRgb(sharp(samples, { raw: { ...fitted, channels } }), channels, coding)
     .png({ compressionLevel: 0 })
     .toBuffer();
   return icc ? withProfile(png, icc) : png;
