@@ -14,8 +14,6 @@ COPY --from=build /app/dist dist
 RUN ln -s /app/dist/cli.js /usr/local/bin/complaint-tracker && install -d -o node -g node -m 700 /data
 USER node
 ENV NODE_ENV=production HOST=0.0.0.0 DATA_DIR=/data
-# Has glibc give the memory of decoded photos back at once.
-ENV MALLOC_MMAP_THRESHOLD_=131072
 VOLUME /data
 EXPOSE 3000
 HEALTHCHECK --start-period=60s CMD ["node", "-e", "fetch('http://127.0.0.1:3000/health').then((r) => process.exit(r.ok ? 0 : 1))"]

@@ -7,7 +7,6 @@ import {
   pngClaiming,
   quarteredPhoto,
   svgImage,
-  tiledHeic,
   transparentPng,
   UPRIGHT,
 } from "../server/tests/support/images";
@@ -98,7 +97,7 @@ test("files that are no whole photo are refused by name, and leave nothing behin
   const broken = {
     "halv.jpg": (await noisyPhoto()).subarray(0, 100_000),
     "halv.heic": heicPhoto().subarray(0, -40),
-    "hullete.heic": tiledHeic().subarray(0, -40),
+    "hullete.heic": heicPhoto("tiled").subarray(0, -40),
     "tom.jpg": Buffer.alloc(0),
     "kvittering.pdf": Buffer.from("%PDF-1.7"),
     "tegning.svg": svgImage(),

@@ -1,5 +1,6 @@
 import type { Database } from "./db/database";
 import type { Mailer } from "./mail/mailer";
+import type { CleanPhoto } from "./photos/reencode";
 import type { Storage } from "./storage/storage";
 import type { Translator } from "./translation/translator";
 
@@ -22,6 +23,8 @@ export type Parts = {
   storage: Storage;
   mailer: Mailer;
   translator: Translator | null;
+  /** Re-encodes an upload, or refuses it. It reads the file only when it has room for it. */
+  cleanPhoto: (file: AsyncIterable<Buffer>) => Promise<CleanPhoto>;
   now: () => Date;
   nextCode: () => string;
   /** Takes the log, a line of JSON at a time. */

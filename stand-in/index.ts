@@ -1,7 +1,9 @@
+import { buffer } from "node:stream/consumers";
 import { buildServer } from "@complaint-tracker/server/buildServer";
 import type { Api } from "@complaint-tracker/server/http/api";
 import type { Mail } from "@complaint-tracker/server/mail/mailer";
 import type { Parts, ServerRules } from "@complaint-tracker/server/parts";
+import { reencode } from "@complaint-tracker/server/photos/reencode";
 import { STAND_IN_CODE, STAND_IN_OPERATOR_TOKEN } from "./constants";
 import { openFaultGate, type FaultGate } from "./faultGate";
 import { fakeTranslator, memoryDatabase, memoryMailer, memoryStorage } from "./memoryParts";
@@ -42,6 +44,7 @@ export async function startStandIn({ port, rules, db, ...chosen }: StandInOption
     storage: memoryStorage(),
     mailer: memoryMailer(mailbox),
     translator: fakeTranslator,
+    cleanPhoto: (file) => buffer(file).then(reencode),
     now: () => new Date(Date.now() + skippedMs),
     nextCode: () => STAND_IN_CODE,
     log: { write: (line) => void logLines.push(line) },

@@ -56,7 +56,9 @@ function storageOf(settings: Settings): Storage {
 }
 
 /** The real parts that the settings name. */
-export async function openParts(settings: Settings): Promise<Parts & { close: () => Promise<void> }> {
+export async function openParts(
+  settings: Settings,
+): Promise<Omit<Parts, "cleanPhoto"> & { close: () => Promise<void> }> {
   if (!settings.DATABASE_URL || !settings.S3_ENDPOINT) await makeDataFolder(settings.DATA_DIR).catch(blame("DATA_DIR"));
   // The database's lock also keeps two first starts from each generating secrets.
   const database = await databaseOf(settings);

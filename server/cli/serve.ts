@@ -2,6 +2,7 @@ import { startJobs } from "../background";
 import { buildServer } from "../buildServer";
 import { embeddedUpkeep } from "../db/embedded";
 import { notificationJobs } from "../notifications/jobs";
+import { openPhotoDecoder } from "../photos/decoder/photoDecoder";
 import { photoJobs } from "../photos/jobs";
 import { signInJobs } from "../sign-in/jobs";
 import { printWelcome } from "./demo/printing";
@@ -9,6 +10,9 @@ import { prepareDemo } from "./demo/seed";
 import { checkAddress } from "./checkAddress";
 import { openParts } from "./openParts";
 import type { Settings } from "./settings";
+
+/** The build puts it beside this module. */
+const DECODER_SCRIPT = new URL("decoder.worker.js", import.meta.url);
 
 /** The handlers stay, since Ctrl-C under npm arrives twice. */
 function stopSignal(): Promise<unknown> {
@@ -21,7 +25,8 @@ export async function serve(settings: Settings, demo: boolean): Promise<void> {
   for (const stream of [process.stdout, process.stderr]) stream.on("error", () => {});
   await checkAddress(settings);
   if (demo) console.log("Starting the demo…");
-  const parts = await openParts(settings);
+  const [named, decoder] = await Promise.all([openParts(settings), openPhotoDecoder(DECODER_SCRIPT)]);
+  const parts = { ...named, cleanPhoto: decoder.cleanPhoto };
   if (demo) await prepareDemo(parts, settings.localUrl);
   const server = await buildServer(parts);
   const told = stopSignal();
@@ -33,5 +38,5 @@ export async function serve(settings: Settings, demo: boolean): Promise<void> {
 
   await told;
   await Promise.all([server.close(), stopJobs()]);
-  await parts.close();
+  await Promise.all([named.close(), decoder.close()]);
 }

@@ -4,7 +4,7 @@ import { Refusal } from "../http/refusal";
 import { acceptedFormat, type KnownFormat } from "./imageFormat";
 
 /** An upload whose header is within the limits. Its pixels have not been decoded. */
-export type ExaminedImage = { file: Buffer; format: KnownFormat; header: Metadata };
+type ExaminedImage = { format: KnownFormat; header: Metadata };
 
 /** Resizing holds hundreds of whole rows, so memory grows with the width. A phone's panorama is half of this. */
 const LONGEST_SIDE = 32_768;
@@ -40,5 +40,5 @@ export async function examine(file: Buffer): Promise<ExaminedImage> {
   if (format === "JPEG" && header.isProgressive && scansIn(file) > MOST_JPEG_SCANS) {
     throw new Refusal("too_large", `The progressive JPEG has over ${MOST_JPEG_SCANS} scans.`);
   }
-  return { file, format, header };
+  return { format, header };
 }

@@ -1,6 +1,6 @@
 import { fittedSize, PHOTO_LIMITS, type PixelSize } from "@complaint-tracker/contract";
 import sharp from "sharp";
-import { unreadable, type ExaminedImage } from "./examine";
+import { examine, unreadable } from "./examine";
 import type { Variant } from "./files";
 import { heicAsPng } from "./heic/heicAsPng";
 
@@ -10,6 +10,8 @@ const THUMBNAIL_LONG_SIDE = 480;
 
 // No image is read twice, so the cache would only hold memory.
 sharp.cache(false);
+// Each thread has buffers of its own. With one, an image takes the same memory on any machine.
+sharp.concurrency(1);
 
 /** Upright and on white. sharp converts to sRGB and drops all metadata unless told otherwise. */
 function jpegOf(image: Buffer, size: PixelSize): Promise<Buffer> {
@@ -22,7 +24,8 @@ function jpegOf(image: Buffer, size: PixelSize): Promise<Buffer> {
 }
 
 /** Makes the stored photo and its thumbnail. */
-export async function reencode({ file, format, header }: ExaminedImage): Promise<CleanPhoto> {
+export async function reencode(file: Buffer): Promise<CleanPhoto> {
+  const { format, header } = await examine(file);
   const size = fittedSize(header.autoOrient);
   const source = format === "HEIC" ? await heicAsPng(file, header).catch(unreadable(format)) : file;
   const full = await jpegOf(source, size).catch(unreadable(format));

@@ -24,7 +24,7 @@ const JPEG_REPLY = { content: { "image/jpeg": { schema: z.any() } } };
 
 export async function photoRoutes(api: Api, parts: Parts): Promise<void> {
   await api.register(multipart);
-  const admitUpload = uploadQueue();
+  const admitUpload = uploadQueue(parts);
 
   for (const { access, prefix } of SIDES) {
     api.post(
@@ -41,8 +41,8 @@ export async function photoRoutes(api: Api, parts: Parts): Promise<void> {
         const party = partyOf(request);
         // Before the body, so that only a party to a case can take up scratch space.
         const toCase = await findCase(party, parts.db, request.params.id);
-        const { attachment, isNew } = await admitUpload(party, (decode) =>
-          withUpload(request, (upload) => stagePhoto(party, parts, { toCase, id: upload.id }, () => decode(upload))),
+        const { attachment, isNew } = await admitUpload(party, (clean) =>
+          withUpload(request, ({ id, file }) => stagePhoto(party, parts, { toCase, id }, () => clean(file))),
         );
         return reply.status(isNew ? 201 : 200).send(attachment);
       },

@@ -6,8 +6,11 @@ import { idSchema, PHOTO_LIMITS } from "@complaint-tracker/contract";
 import type { FastifyRequest } from "fastify";
 import { invalidField, Refusal, unavailable } from "../http/refusal";
 
-/** An upload that has arrived whole. It takes no memory until it is read. */
-export type ReceivedUpload = { id: string; read: () => Promise<Buffer> };
+/** An upload that has arrived whole. It takes no memory until it is read, which it may be more than once. */
+type ReceivedUpload = { id: string; file: AsyncIterable<Buffer> };
+
+/** Small pieces are collected as garbage much sooner than whole files. */
+const PIECE_BYTES = 128 * 1024;
 
 /** Room for the id, the boundaries and the part headers. */
 const FORM_BYTES = PHOTO_LIMITS.bytes + 64 * 1024;
@@ -41,6 +44,14 @@ async function openScratchFile(): Promise<FileHandle> {
   return scratch;
 }
 
+async function* piecesOf(scratch: FileHandle, bytes: number): AsyncGenerator<Buffer> {
+  for (let position = 0; position < bytes; position += PIECE_BYTES) {
+    const piece = Buffer.alloc(Math.min(PIECE_BYTES, bytes - position));
+    await scratch.read(piece, 0, piece.length, position);
+    yield piece;
+  }
+}
+
 async function readForm(request: FastifyRequest, scratch: FileHandle): Promise<ReceivedUpload> {
   // The parser would wait for ever on a request that ended before it began to listen.
   if (request.raw.destroyed) throw badForm();
@@ -62,7 +73,7 @@ async function readForm(request: FastifyRequest, scratch: FileHandle): Promise<R
   if (bytes === undefined) throw invalidField("file", "required");
   const id = idSchema.safeParse(givenId).data;
   if (!id) throw new Refusal("invalid_input", "id must be a UUID.", { field: "id" });
-  return { id, read: async () => (await scratch.read(Buffer.alloc(bytes), 0, bytes, 0)).buffer };
+  return { id, file: { [Symbol.asyncIterator]: () => piecesOf(scratch, bytes) } };
 }
 
 /** Receives the form and gives it to `use`. The file lasts until that settles. */

@@ -19,7 +19,7 @@ import {
   widthsOf,
 } from "./scene";
 
-const heic = readFileSync(require.resolve("../../../server/tests/support/quarters.heic"));
+const heic = readFileSync(require.resolve("../../../server/tests/support/heic/p3.heic"));
 const notAPhoto = { name: "kvittering.jpg", bytes: Buffer.from("%PDF-1.7") };
 
 /** Picks one photo, and inspects the file that would leave the phone. */

@@ -86,7 +86,5 @@ export async function embeddedDefault(own) {
 export async function postgresAndDisk(own) {
   const mail = await startMail(own);
   const { url } = own(await startPostgres());
-  const { MALLOC_MMAP_THRESHOLD_ } = process.env;
-  const env = { DATABASE_URL: url, SECRET: randomToken(), MALLOC_MMAP_THRESHOLD_ };
-  return { instances: [await startInstance(mail, env, own)] };
+  return { instances: [await startInstance(mail, { DATABASE_URL: url, SECRET: randomToken() }, own)] };
 }

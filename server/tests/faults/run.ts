@@ -2,7 +2,7 @@
 import { parseArgs } from "node:util";
 import { buildCli } from "../support/serverProcess";
 import { audit } from "./audit";
-import { BURSTS, sendBurst } from "./burst";
+import { BURSTS, MIXED_BURST, sendBurst } from "./burst";
 import { embeddedDefault, postgresAndDisk, twoInstances } from "./deployments";
 import { FAULTS, inject, untilHealthy } from "./faults";
 import { startTraffic } from "./traffic";
@@ -43,21 +43,25 @@ async function runFaults(deployment, { short, slow }) {
   console.log(`  ${replies} replies and ${photos} photos are each there once. ${strays} stray files were swept.`);
 }
 
-async function runBursts({ instances: [instance] }) {
-  for (const burst of BURSTS) {
-    const count = given.short ? burst.short : burst.full;
-    if (count === 0) continue;
+async function runBursts({ instances: [instance] }, bursts) {
+  for (const burst of bursts) {
     // Memory that one burst left behind would hide the next one's.
     await instance.restart();
-    const { seconds, addedMb, listings } = await sendBurst(instance, burst, count);
-    console.log(`  ${count} × ${burst.name}: +${addedMb} MB, ${seconds} s; GET /cases: ${inWords(listings)}`);
+    const { seconds, addedMb, rise, listings } = await sendBurst(instance, burst);
+    const memory = `+${addedMb} MB (server ${rise.server}, decoder ${rise.decoder})`;
+    console.log(`  ${burst.name}: ${memory}, ${seconds} s; GET /cases: ${inWords(listings)}`);
   }
 }
 
 const PARTS = {
   services: ["Two instances, PostgreSQL and S3", twoInstances, (it) => runFaults(it, FAULTS.twoInstances)],
   embedded: ["The embedded default", embeddedDefault, (it) => runFaults(it, FAULTS.embeddedDefault)],
-  memory: ["Uploads of 10 MB at once", postgresAndDisk, runBursts],
+  memory: [
+    "Fifty uploads of 10 MB at once",
+    postgresAndDisk,
+    (it) => runBursts(it, given.short ? [MIXED_BURST] : BURSTS),
+  ],
+  "embedded-memory": ["The same on the embedded default", embeddedDefault, (it) => runBursts(it, [MIXED_BURST])],
 };
 
 async function runPart([title, deploy, act]) {

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { crc32 } from "node:zlib";
+import { crc32, deflateSync } from "node:zlib";
 import sharp from "sharp";
 
 /** The colours of a generated picture's quarters when it is upright: top left, top right, bottom left, bottom right. */
@@ -40,14 +40,17 @@ export function quarteredPhoto({
   return (profile ? image.withIccProfile(profile) : image).toFormat(format, options).toBuffer();
 }
 
-/** The same quarters in a 96x64 Display P3 HEIC. sharp cannot write HEIC, so this one was made with `heif-enc`. */
-export const heicPhoto = () => readFileSync(new URL("quarters.heic", import.meta.url));
-
-/** The same quarters as four tiles, which is how phones store a HEIC. Made with libheif's `add_image_tile`. */
-export const tiledHeic = () => readFileSync(new URL("quarters-tiled.heic", import.meta.url));
-
-/** The same quarters in sRGB at 12 or 64 megapixels, also made with `heif-enc`. */
-export const largeHeic = (megapixels) => readFileSync(new URL(`quarters-${megapixels}mp.heic`, import.meta.url));
+/**
+ * The same quarters as a HEIC. sharp cannot write one, so these were made with libheif and x265.
+ * - `p3`: 96x64, in Display P3.
+ * - `tiled`: four tiles, which is how phones store a HEIC.
+ * - `framed`: 65x97, stored so that it must be cropped, turned and mirrored.
+ * - `transparent`: 102x150, in turned tiles of 10-bit 4:2:2, BT.2020 and limited range. The last quarter is transparent.
+ * - `grey`: with no chroma. Black, white, white, and transparent black.
+ * - `12mp`, `64mp`: in one piece.
+ * - `64mp-10-bit`: in turned tiles of 10-bit 4:2:2 and BT.2020, like a system camera's portrait.
+ */
+export const heicPhoto = (name = "p3") => readFileSync(new URL(`heic/${name}.heic`, import.meta.url));
 
 /** A PNG whose top left quarter is black and whose rest is transparent black. */
 export function transparentPng(size = 200) {
@@ -71,6 +74,19 @@ export async function pngClaiming(width, height) {
   png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
+}
+
+/** A PNG of 1.5 MB whose text chunks unpack to 1.6 GB. Reading its header is enough to unpack them. */
+export async function pngFullOfText() {
+  const png = await transparentPng();
+  const text = deflateSync(Buffer.alloc(40e6, "a"));
+  const chunks = Array.from({ length: 40 }, (_, n) => {
+    const chunk = Buffer.concat([Buffer.from(`....zTXtnote${n}\0\0`), text, Buffer.alloc(4)]);
+    chunk.writeUInt32BE(chunk.length - 12);
+    chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+    return chunk;
+  });
+  return Buffer.concat([png.subarray(0, 33), ...chunks, png.subarray(33)]);
 }
 
 /** A JPEG made an exact size by bytes after its end, where motion photos keep their video. */
