@@ -25,8 +25,11 @@ export async function serve(settings: Settings, demo: boolean): Promise<void> {
   for (const stream of [process.stdout, process.stderr]) stream.on("error", () => {});
   await checkAddress(settings);
   if (demo) console.log("Starting the demo…");
-  const [named, decoder] = await Promise.all([openParts(settings), openPhotoDecoder(DECODER_SCRIPT)]);
-  const parts = { ...named, cleanPhoto: decoder.cleanPhoto };
+  const [services, decoder] = await Promise.all([
+    openParts(settings),
+    openPhotoDecoder(DECODER_SCRIPT, process.stdout),
+  ]);
+  const parts = { ...services, cleanPhoto: decoder.cleanPhoto };
   if (demo) await prepareDemo(parts, settings.localUrl);
   const server = await buildServer(parts);
   const told = stopSignal();
@@ -38,5 +41,5 @@ export async function serve(settings: Settings, demo: boolean): Promise<void> {
 
   await told;
   await Promise.all([server.close(), stopJobs()]);
-  await Promise.all([named.close(), decoder.close()]);
+  await Promise.all([services.close(), decoder.close()]);
 }

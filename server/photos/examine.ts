@@ -21,9 +21,14 @@ function scansIn(jpeg: Buffer): number {
   return scans;
 }
 
-export function unreadable(format: KnownFormat): () => never {
-  return () => {
-    throw new Refusal("unsupported_image", `The ${format} image is incomplete or damaged.`);
+export function damaged(format: KnownFormat): Refusal {
+  return new Refusal("unsupported_image", `The ${format} image is incomplete or damaged.`);
+}
+
+/** Blames sharp's error on the file, unless the machine had no memory to give. Its errors have no codes. */
+export function unreadable(format: KnownFormat): (error: Error) => never {
+  return (error) => {
+    throw /out of memory|insufficient memory/i.test(error.message) ? error : damaged(format);
   };
 }
 

@@ -1,6 +1,6 @@
 import { fittedSize, PHOTO_LIMITS, type PixelSize } from "@complaint-tracker/contract";
 import sharp from "sharp";
-import { examine, unreadable } from "./examine";
+import { damaged, examine, unreadable } from "./examine";
 import type { Variant } from "./files";
 import { heicAsPng } from "./heic/heicAsPng";
 
@@ -27,7 +27,8 @@ function jpegOf(image: Buffer, size: PixelSize): Promise<Buffer> {
 export async function reencode(file: Buffer): Promise<CleanPhoto> {
   const { format, header } = await examine(file);
   const size = fittedSize(header.autoOrient);
-  const source = format === "HEIC" ? await heicAsPng(file, header).catch(unreadable(format)) : file;
+  const source = format === "HEIC" ? await heicAsPng(file, header) : file;
+  if (!source) throw damaged(format);
   const full = await jpegOf(source, size).catch(unreadable(format));
   return { ...size, full, thumbnail: await jpegOf(full, fittedSize(size, THUMBNAIL_LONG_SIDE)) };
 }

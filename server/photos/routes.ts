@@ -41,8 +41,8 @@ export async function photoRoutes(api: Api, parts: Parts): Promise<void> {
         const party = partyOf(request);
         // Before the body, so that only a party to a case can take up scratch space.
         const toCase = await findCase(party, parts.db, request.params.id);
-        const { attachment, isNew } = await admitUpload(party, (clean) =>
-          withUpload(request, ({ id, file }) => stagePhoto(party, parts, { toCase, id }, () => clean(file))),
+        const { attachment, isNew } = await admitUpload(party, (store) =>
+          withUpload(request, ({ id, file }) => stagePhoto(party, parts, { toCase, id }, () => store(file))),
         );
         return reply.status(isNew ? 201 : 200).send(attachment);
       },

@@ -9,8 +9,8 @@ import { unauthenticated, type Party } from "../http/access";
 import { idConflict, Refusal } from "../http/refusal";
 import type { Parts } from "../parts";
 import { attachmentOf } from "./attachments";
-import { abandonFiles, keepFiles, storeFiles } from "./files";
-import type { CleanPhoto } from "./reencode";
+import { abandonFiles, keepFiles } from "./files";
+import type { StoredPhoto } from "./uploadQueue";
 
 type Staged = { attachment: Attachment; isNew: boolean };
 
@@ -36,21 +36,21 @@ async function lockOwner(party: Party, tx: Database): Promise<void> {
   if (!owner) throw unauthenticated();
 }
 
-/** Stores a photo that only its owner can see until a message names it. `prepare` is not called for a repeat. */
+/** Stores a photo that only its owner can see until a message names it. `store` is not called for a repeat. */
 export async function stagePhoto(
   party: Party,
   parts: Parts,
   { toCase, id }: { toCase: CaseRow; id: string },
-  prepare: () => Promise<CleanPhoto>,
+  store: () => Promise<StoredPhoto>,
 ): Promise<Staged> {
   const { db, now } = parts;
   const caseId = toCase.id;
   const repeat = await admit(party, db, toCase, id);
   if (repeat) return repeat;
 
-  const { width, height, ...files } = await prepare();
-  const objectKey = await storeFiles(parts, files);
-  const row = { id, caseId, side: party.kind, stagedBy: party.id, objectKey, bytes: files.full.length, width, height };
+  const photo = await store();
+  const { objectKey } = photo;
+  const row = { id, caseId, side: party.kind, stagedBy: party.id, ...photo };
   const staged = await db
     .transaction(async (tx): Promise<Staged> => {
       const lockedCase = await lockCase(party, tx, caseId);

@@ -24,7 +24,7 @@ async function outcomeOf(id: number, file: Buffer): Promise<Outcome> {
   try {
     return { id, photo: await reencode(file) };
   } catch (error) {
-    return { id, problem: error instanceof Refusal ? error.problem : undefined };
+    return error instanceof Refusal ? { id, problem: error.problem } : { id, error };
   } finally {
     Atomics.sub(decodesUnderWay, 0, 1);
   }

@@ -1,5 +1,5 @@
 import { fork } from "node:child_process";
-import { Refusal } from "../../http/refusal";
+import { Refusal, unavailable } from "../../http/refusal";
 import type { CleanPhoto } from "../reencode";
 import { OUT_OF_ROOM, type Order, type Outcome } from "./messages";
 
@@ -14,12 +14,19 @@ export type DecoderProcess = {
   end: () => Promise<unknown>;
 };
 
-/** Has glibc give large blocks back when they are freed. By default it keeps up to 64 MB for each thread. */
-const ALLOCATOR_SETTING = { MALLOC_MMAP_THRESHOLD_: "131072" };
+const DEADLINE_MS = 60_000;
 
-export function startDecoderProcess(script: URL): DecoderProcess {
+/** What Node may need to start, and none of the server's secrets. */
+function environment(): NodeJS.ProcessEnv {
+  const needed = Object.entries(process.env).filter(([name]) => /^(NODE_OPTIONS|TMPDIR|(DY)?LD_\w+)$/.test(name));
+  // This has glibc give large blocks back when they are freed. By default it keeps up to 64 MB for each thread.
+  return { ...Object.fromEntries(needed), MALLOC_MMAP_THRESHOLD_: "131072" };
+}
+
+/** `onDeath` hears why the process ended, unless it was out of room or told to end. */
+export function startDecoderProcess(script: URL, onDeath: (cause: string) => void): DecoderProcess {
   const child = fork(script, {
-    env: { ...process.env, ...ALLOCATOR_SETTING },
+    env: environment(),
     execArgv: [],
     serialization: "advanced",
     stdio: ["ignore", "pipe", "inherit", "ipc"],
@@ -34,8 +41,9 @@ export function startDecoderProcess(script: URL): DecoderProcess {
   child.stdout?.on("data", (text) => (printed += text));
   child.on("message", (outcome: Outcome) => waiting.get(outcome.id)?.(outcome));
   const ended = new Promise<false>((resolve) =>
-    child.on("close", () => {
+    child.on("close", (code, signal) => {
       ending = printed.includes(OUT_OF_ROOM) ? "out of room" : "died";
+      if (ending === "died" && !child.killed) onDeath(signal ?? `exit code ${code}`);
       for (const settle of waiting.values()) settle(ending);
       resolve(false);
     }),
@@ -63,9 +71,16 @@ export function startDecoderProcess(script: URL): DecoderProcess {
       .then(() => answered)
       .finally(() => waiting.delete(id));
     if (typeof outcome === "string") return outcome;
-    if (outcome.photo) return outcome.photo;
-    throw outcome.problem ? new Refusal(outcome.problem.code, outcome.problem.detail) : new Error("Decoding failed.");
+    if ("photo" in outcome) return outcome.photo;
+    throw "problem" in outcome ? new Refusal(outcome.problem.code, outcome.problem.detail) : unavailable(outcome.error);
   }
 
-  return { started, decode, hasEnded: () => ending !== undefined, end: () => (child.kill("SIGKILL"), ended) };
+  const end: DecoderProcess["end"] = () => (child.kill("SIGKILL"), ended);
+
+  const decodeInTime: DecoderProcess["decode"] = (file) => {
+    const deadline = setTimeout(() => (onDeath("deadline"), end()), DEADLINE_MS);
+    return decode(file).finally(() => clearTimeout(deadline));
+  };
+
+  return { started, end, decode: decodeInTime, hasEnded: () => ending !== undefined };
 }

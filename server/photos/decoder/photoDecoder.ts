@@ -17,8 +17,12 @@ function tooHeavy(): Refusal {
  * Decodes uploads in a process whose memory is bounded. A file is read only when its turn comes. If the process ends,
  * each image that it held is tried again alone in a new one, so none is refused for what another took.
  */
-export async function openPhotoDecoder(script: URL): Promise<PhotoDecoder> {
-  let current = startDecoderProcess(script);
+export async function openPhotoDecoder(script: URL, log: Parts["log"]): Promise<PhotoDecoder> {
+  const start = (): DecoderProcess =>
+    startDecoderProcess(script, (cause) => {
+      log.write(`${JSON.stringify({ level: 40, time: Date.now(), cause, msg: "The photo decoder ended" })}\n`);
+    });
+  let current = start();
   if (!(await current.started)) throw new Error("The photo decoder did not start.");
   let isClosed = false;
   const inTurn = pLimit(DECODES_AT_ONCE);
@@ -27,16 +31,17 @@ export async function openPhotoDecoder(script: URL): Promise<PhotoDecoder> {
 
   const decode: DecoderProcess["decode"] = async (file) => {
     if (isClosed) return "died";
-    if (current.hasEnded()) current = startDecoderProcess(script);
+    if (current.hasEnded()) current = start();
     return current.decode(file);
   };
-  const decodeAlone: DecoderProcess["decode"] = (file) =>
-    oneRetry(() => inTurn(() => inTurn(() => current.end().then(() => decode(file)))));
+  /** Takes every turn, and then a process that has held nothing else. */
+  const decodeAlone = (file: AsyncIterable<Buffer>, turns = DECODES_AT_ONCE): ReturnType<typeof decode> =>
+    turns > 0 ? inTurn(decodeAlone, file, turns - 1) : current.end().then(() => decode(file));
 
   return {
     async cleanPhoto(file) {
       const first = await inTurn(decode, file);
-      const result = typeof first === "string" ? await decodeAlone(file) : first;
+      const result = typeof first === "string" ? await oneRetry(decodeAlone, file) : first;
       if (result === "out of room") throw tooHeavy();
       if (result === "died") throw unavailable(new Error("The photo decoder ended."));
       return result;

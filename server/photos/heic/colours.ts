@@ -33,18 +33,23 @@ const MATRICES: Record<number, Matrix3x3> = {
   9: BT_2020,
   10: BT_2020,
 };
-/** Matrices 12 and 13 follow from the primaries. Primaries 12 are Display P3. */
-const MATRICES_OF_PRIMARIES: Record<number, Matrix3x3> = { 1: BT_709, 9: BT_2020, 12: fromShares(0.229, 0.0793) };
+export const P3_PRIMARIES = 12;
+/** Matrices 12 and 13 follow from the primaries. */
+const MATRICES_OF_PRIMARIES: Record<number, Matrix3x3> = {
+  1: BT_709,
+  9: BT_2020,
+  [P3_PRIMARIES]: fromShares(0.229, 0.0793),
+};
 
 /** sharp rounds down. */
 const ROUNDING = 0.5;
 
-/** Turns coded channels into RGB, or into grey if there is no chroma. Any alpha stays as it is. */
-export function toRgb(image: Sharp, channels: number, { matrix, primaries, isFullRange }: ColourCoding): Sharp {
+/** Turns coded channels into RGB, or into grey if there is no chroma. Any alpha stays as it is. An unknown coding gives null. */
+export function toRgb(image: Sharp, channels: number, { matrix, primaries, isFullRange }: ColourCoding): Sharp | null {
   const luma = isFullRange ? { zero: 0, gain: 1 } : { zero: 16, gain: 255 / 219 };
   if (channels < 3) return image.linear(luma.gain, ROUNDING - luma.gain * luma.zero);
   const rows = [12, 13].includes(matrix) ? MATRICES_OF_PRIMARIES[primaries] : MATRICES[matrix];
-  if (!rows) throw new Error(`Colour matrix ${matrix} is not known.`);
+  if (!rows) return null;
   const chroma = rows === GBR ? luma : { zero: 128, gain: isFullRange ? 1 : 255 / 224 };
   const scaled = rows.map(([y, b, r]) => [y * luma.gain, b * chroma.gain, r * chroma.gain]) as Matrix3x3;
   const offsets = scaled.map(([y, b, r]) => ROUNDING - y * luma.zero - (b + r) * chroma.zero);

@@ -5,29 +5,28 @@ import { Worker } from "node:worker_threads";
 import { crc32, deflateSync } from "node:zlib";
 import { fittedSize, type PixelSize } from "@complaint-tracker/contract";
 import sharp, { type Channels, type Metadata } from "sharp";
-import { toRgb, type ColourCoding } from "./colours";
+import { P3_PRIMARIES, toRgb, type ColourCoding } from "./colours";
 
 const DECODER_FILE = "libheif-js/libheif-wasm/libheif.wasm";
-const DECODE_TIMEOUT_MS = 60_000;
 const PNG_HEADER_BYTES = 33;
 
 type Pixels = { samples: Uint8ClampedArray; channels: Channels; coding: ColourCoding };
 
 /** Compiled once, so that each thread starts with the code that the earlier ones had optimised. */
-let decoder: Promise<object> | undefined;
+let decoder: object | undefined;
 
 /** Decodes to upright pixels of the fitted size, on a thread of its own whose memory goes when it ends. */
-async function decodePixels(file: Buffer, size: PixelSize, fitted: PixelSize): Promise<Pixels> {
-  decoder ??= readFile(createRequire(import.meta.url).resolve(DECODER_FILE)).then(WebAssembly.compile);
+async function decodePixels(file: Buffer, size: PixelSize, fitted: PixelSize): Promise<Pixels | null> {
+  decoder ??= await readFile(createRequire(import.meta.url).resolve(DECODER_FILE)).then(WebAssembly.compile);
   const worker = new Worker(new URL("heic.worker.js", import.meta.url), {
-    workerData: { decoder: await decoder, file, size, fitted },
+    workerData: { decoder, file, size, fitted },
     execArgv: [],
     // The decoder prints what it finds wrong with a file. That stays out of the log.
     stdout: true,
     stderr: true,
   });
   try {
-    const [pixels] = await once(worker, "message", { signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
+    const [pixels] = await once(worker, "message");
     return pixels;
   } finally {
     await worker.terminate();
@@ -43,12 +42,23 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
   return Buffer.concat([png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)]);
 }
 
-/** sharp reads a HEIC's header but not its pixels. This gives them at the stored size, with their colour profile. */
-export async function heicAsPng(file: Buffer, { width, height, icc }: Metadata): Promise<Buffer> {
+async function displayP3Profile(): Promise<Buffer | undefined> {
+  const dot = sharp({ create: { width: 1, height: 1, channels: 3, background: "black" } });
+  return (await sharp(await dot.withIccProfile("p3").png().toBuffer()).metadata()).icc;
+}
+
+/**
+ * sharp reads a HEIC's header but not its pixels. This gives them at the stored size, with their colour profile, or null
+ * if the file cannot be decoded.
+ */
+export async function heicAsPng(file: Buffer, { width, height, icc }: Metadata): Promise<Buffer | null> {
   const fitted = fittedSize({ width, height });
-  const { samples, channels, coding } = await decodePixels(file, { width, height }, fitted);
-  const png = await toRgb(sharp(samples, { raw: { ...fitted, channels } }), channels, coding)
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-  return icc ? withProfile(png, icc) : png;
+  const pixels = await decodePixels(file, { width, height }, fitted);
+  if (!pixels) return null;
+  const { samples, channels, coding } = pixels;
+  const rgb = toRgb(sharp(samples, { raw: { ...fitted, channels } }), channels, coding);
+  if (!rgb) return null;
+  const png = await rgb.png({ compressionLevel: 0 }).toBuffer();
+  const profile = icc ?? (coding.primaries === P3_PRIMARIES ? await displayP3Profile() : undefined);
+  return profile ? withProfile(png, profile) : png;
 }

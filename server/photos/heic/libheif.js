@@ -25,8 +25,8 @@ const RGB_CODING = { matrix: 0, primaries: 1, isFullRange: true };
 /** @type {ColourCoding} */
 const UNSTATED_CODING = { matrix: 6, primaries: 1, isFullRange: true };
 
-/** @type {(decoder: object) => Libheif} */
-function start(decoder) {
+/** @type {(decoder: object) => Libheif} Takes the compiled WebAssembly. */
+export function startDecoder(decoder) {
   const libheif = startLibheif({
     /** @type {(imports: object, ready: (instance: object, module: object) => void) => void} */
     instantiateWasm: (imports, ready) => ready(new WebAssembly.Instance(decoder, imports), decoder),
@@ -134,10 +134,9 @@ function planesOf(libheif, image, size) {
 /**
  * Decodes the primary image to the planes that it is stored in: luma, any two chromas and any alpha. libheif would take
  * up to five times their memory to turn them and make them RGB. They lie in the decoder's own memory.
- * @type {(decoder: object, file: Uint8Array) => { planes: Plane[], frame: Frame, coding: ColourCoding }}
+ * @type {(libheif: Libheif, file: Uint8Array) => { planes: Plane[], frame: Frame, coding: ColourCoding }}
  */
-export function decodePlanes(decoder, file) {
-  const libheif = start(decoder);
+export function decodePlanes(libheif, file) {
   const primary = openPrimary(libheif, file);
   const transformations = transformationsOf(libheif, primary);
   // With none of its own, the image may be made of others that have some.

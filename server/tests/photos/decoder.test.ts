@@ -1,7 +1,10 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
+import { cp, mkdtemp, rm } from "node:fs/promises";
+import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { afterEach, beforeAll, beforeEach, expect, test, vi } from "vitest";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import { afterEach, beforeAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { openPhotoDecoder } from "../../photos/decoder/photoDecoder";
 import {
   heicPhoto,
@@ -19,14 +22,19 @@ vi.mock("node:child_process", { spy: true });
 
 const SCRIPT = new URL("../../../dist/decoder.worker.js", import.meta.url);
 const small = await quarteredPhoto();
-let decoder;
+let decoder, logged;
 
 beforeAll(buildCli);
 beforeEach(async () => {
   fork.mockClear();
-  decoder = await openPhotoDecoder(SCRIPT);
+  logged = [];
+  decoder = await openPhotoDecoder(SCRIPT, { write: (line) => logged.push(JSON.parse(line)) });
 });
-afterEach(() => decoder.close());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.unstubAllEnvs();
+  return decoder.close();
+});
 
 const newestProcess = () => fork.mock.results.at(-1).value;
 
@@ -41,6 +49,7 @@ function inPieces(file, between?) {
     },
   };
 }
+const kill = () => process.kill(newestProcess().pid, "SIGKILL");
 const clean = (file, between?) => decoder.cleanPhoto(inPieces(file, between));
 const quartersOf = async (cleaning) => (await inspectPhoto((await cleaning).full)).quarters;
 
@@ -87,16 +96,64 @@ test("two images that do not fit side by side are decoded one after the other", 
 });
 
 test("a photo outlives a process that is killed under it, or before it", async () => {
-  expect(await quartersOf(clean(small, (reading) => reading === 1 && newestProcess().kill("SIGKILL")))).toEqual(
-    UPRIGHT,
-  );
-  newestProcess().kill("SIGKILL");
+  expect(await quartersOf(clean(small, (reading) => reading === 1 && kill()))).toEqual(UPRIGHT);
+  kill();
   await once(newestProcess(), "close");
   expect(await quartersOf(clean(small))).toEqual(UPRIGHT);
+  expect(logged).toMatchObject([{ cause: "SIGKILL" }, { cause: "SIGKILL" }]);
+});
+
+test("a second try has a new process to itself", async () => {
+  const first = newestProcess();
+  const events = [];
+  const note = (name) => events.push([name, fork.mock.calls.length]);
+  let later;
+  const retried = clean(small, async (reading) => {
+    if (reading === 1) {
+      kill();
+      await once(first, "close");
+      await clean(small, () => note("meanwhile"));
+    } else {
+      later = clean(small, () => note("later"));
+      await sleep(300);
+      note("second try");
+    }
+  });
+  await retried.then(() => later);
+  expect(events).toEqual([
+    ["meanwhile", 2],
+    ["second try", 3],
+    ["later", 3],
+  ]);
+});
+
+test("a process that gives no answer in a minute is replaced", async () => {
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+  const stall = () => (process.kill(newestProcess().pid, "SIGSTOP"), vi.advanceTimersByTime(60_000));
+  expect(await quartersOf(clean(small, (reading) => reading === 1 && stall()))).toEqual(UPRIGHT);
+  expect(logged).toMatchObject([{ cause: "deadline" }]);
+});
+
+test("the process is given none of the server's secrets", async () => {
+  vi.stubEnv("SECRET", "hemmelig");
+  await clean(small, (reading) => reading === 1 && kill());
+  expect(JSON.stringify(fork.mock.lastCall[1].env)).not.toContain("hemmelig");
+});
+
+test("a whole HEIC gets 503, not 415, while the decoder lacks a file of its own", async () => {
+  const folder = await mkdtemp(fileURLToPath(new URL("../../../.cache/decoder-", import.meta.url)));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await cp(new URL(".", SCRIPT), folder, {
+    recursive: true,
+    filter: (path) => !/[\\/](web|heic\.worker\.js)$/.test(path),
+  });
+  await decoder.close();
+  decoder = await openPhotoDecoder(pathToFileURL(join(folder, "decoder.worker.js")), { write() {} });
+  await expect(clean(heicPhoto())).rejects.toMatchObject({ problem: { status: 503 } });
 });
 
 test("a process that is killed twice gives 503, so that the sender keeps the photo and tries again", async () => {
-  await expect(clean(small, () => newestProcess().kill("SIGKILL"))).rejects.toMatchObject({ problem: { status: 503 } });
+  await expect(clean(small, () => kill())).rejects.toMatchObject({ problem: { status: 503 } });
   expect(await quartersOf(clean(small))).toEqual(UPRIGHT);
 });
 
@@ -114,7 +171,9 @@ test("the process ends when the server has gone", async () => {
 
 test("a file that cannot be read fails alone, and frees its turn", async () => {
   const fail = () => Promise.reject(new Error("EIO"));
+  const send = vi.spyOn(newestProcess(), "send");
   for (let n = 0; n < 3; n++) await expect(clean(small, fail)).rejects.toThrow("EIO");
+  expect(send.mock.lastCall[0]).toMatchObject({ action: "drop" });
   expect(await quartersOf(clean(small))).toEqual(UPRIGHT);
 });
 
@@ -125,5 +184,7 @@ test("once closed, it starts no new process", async () => {
 });
 
 test("a decoder that cannot start is known at once", async () => {
-  await expect(openPhotoDecoder(new URL("missing.js", import.meta.url))).rejects.toThrow("did not start");
+  await expect(openPhotoDecoder(new URL("missing.js", import.meta.url), { write() {} })).rejects.toThrow(
+    "did not start",
+  );
 });

@@ -2,6 +2,8 @@ import decodeWithLibheif from "heic-decode";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { heicAsPng } from "../../photos/heic/heicAsPng";
+import { turned, wholeFrame } from "../../photos/heic/framing.js";
+import { shrinkPlanes } from "../../photos/heic/shrinkPlanes.js";
 import { reencode } from "../../photos/reencode";
 import { heicPhoto, inspectPhoto, UPRIGHT } from "../support/images";
 
@@ -67,6 +69,27 @@ test.each([0, 1, 2, 4, 5, 6, 7, 8, 9, 10, 12])("a HEIC has libheif's colours wit
 test.each([1, 6, 9])("a HEIC has libheif's colours with matrix %i in limited range", (matrix) =>
   expectSameColours(framedWith({ nclx: [4, 0, matrix, 0] })),
 );
+
+test("a HEIC that names Display P3, and holds no profile, is converted to sRGB", async () => {
+  const redOf = async (file) =>
+    (
+      await sharp((await reencode(file)).full)
+        .raw()
+        .toBuffer()
+    ).subarray(0, 3);
+  // The red quarter's 200, 40, 40, read as Display P3, is 218, 3, 26 in sRGB.
+  const [red, green] = await redOf(framedWith({ nclx: [0, 0, 12] }));
+  expect(Math.abs(red - 218)).toBeLessThan(5);
+  expect(green).toBeLessThan(20);
+});
+
+test("a shrunk pixel is the mean of the area that it covers", () => {
+  const size = { width: 3, height: 2 };
+  const samples = Uint16Array.of(0, 360, 720, 1023, 240, 600, 960, 1023);
+  const plane = { ...size, samples, stride: 4, bits: 10, scale: { width: 1, height: 1 } };
+  expect([...shrinkPlanes([plane], wholeFrame(size), { width: 2, height: 1 })]).toEqual([60, 180]);
+  expect([...shrinkPlanes([plane], turned(wholeFrame(size), 90), { width: 1, height: 2 })]).toEqual([180, 60]);
+});
 
 test("a HEIC with a colour matrix that is not known is refused, and not stored in wrong colours", async () => {
   await expect(reencode(framedWith({ nclx: [4, 0, 14] }))).rejects.toMatchObject(damaged);

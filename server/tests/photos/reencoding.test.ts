@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { examine } from "../../photos/examine";
+import { examine, unreadable } from "../../photos/examine";
 import { reencode } from "../../photos/reencode";
 import * as images from "../support/images";
 
@@ -62,6 +62,11 @@ describe("a stored photo", () => {
     expect(await inspectPhoto(thumbnail)).toEqual({ ...clean, width: 360, height: 480, quarters: UPRIGHT });
   });
 });
+
+test.each(["out of memory -- size == 256MB", "VipsJpeg: Insufficient memory (case 4)"])(
+  "a file is not blamed for %s",
+  (message) => expect(() => unreadable("JPEG")(new Error(message))).toThrow(message),
+);
 
 test("exactly 64 megapixels is taken, and one more row is not", async () => {
   expect(await reencode(await quarteredPhoto({ width: 8000, height: 8000 }))).toMatchObject({ width: 2048 });
