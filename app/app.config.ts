@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   name: TEXTS.en.name,
   slug: "complaint-tracker",
   scheme: "minesaker",
-  version: "1.0.0",
+  version: "1.1.0",
   icon: "./assets/icon.png",
   locales: { en: localised(TEXTS.en), nb: localised(TEXTS.nb), nn: localised(TEXTS.nb), no: localised(TEXTS.nb) },
   ios: {
