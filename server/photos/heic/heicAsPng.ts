@@ -2,13 +2,13 @@ import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
-import { crc32, deflateSync } from "node:zlib";
+import { deflateSync } from "node:zlib";
 import { fittedSize, type PixelSize } from "@complaint-tracker/contract";
 import sharp, { type Channels, type Metadata } from "sharp";
+import { pngChunk, withChunks } from "../pngChunks";
 import { P3_PRIMARIES, toRgb, type ColourCoding } from "./colours";
 
 const DECODER_FILE = "libheif-js/libheif-wasm/libheif.wasm";
-const PNG_HEADER_BYTES = 33;
 
 type Pixels = { samples: Uint8ClampedArray; channels: Channels; coding: ColourCoding };
 
@@ -35,11 +35,7 @@ async function decodePixels(file: Buffer, size: PixelSize, fitted: PixelSize): P
 
 /** Says which profile a PNG's pixels are in. sharp can convert to a profile, but cannot assign one to raw pixels. */
 function withProfile(png: Buffer, profile: Buffer): Buffer {
-  const content = Buffer.concat([Buffer.from("iCCPicc\0\0"), deflateSync(profile)]);
-  const chunk = Buffer.concat([Buffer.alloc(4), content, Buffer.alloc(4)]);
-  chunk.writeUInt32BE(content.length - 4);
-  chunk.writeUInt32BE(crc32(content), chunk.length - 4);
-  return Buffer.concat([png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)]);
+  return withChunks(png, [pngChunk("iCCP", Buffer.from("icc\0\0"), deflateSync(profile))]);
 }
 
 async function displayP3Profile(): Promise<Buffer | undefined> {

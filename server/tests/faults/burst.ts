@@ -32,8 +32,9 @@ const KINDS = {
   "PNG with 1.6 GB of text": [pngFullOfText, 413],
 };
 
-/** Fifty uploads that arrive together. The mixed one has each kind once, spread among ordinary JPEGs. */
 const NAMES = Object.keys(KINDS);
+
+/** Fifty uploads that arrive together. The mixed one has each kind once, spread among ordinary JPEGs. */
 export const MIXED_BURST = {
   name: "each kind once, among JPEGs of 8 MP",
   kinds: Array.from({ length: UPLOADS }, (_, n) => (n % 4 === 0 && NAMES[n / 4]) || NAMES[0]),

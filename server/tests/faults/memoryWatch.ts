@@ -17,8 +17,7 @@ const SAMPLER = String.raw`
   parentPort.on("message", () => parentPort.postMessage(most));
 `;
 
-export const childrenOf = (pid) =>
-  (readFileSync(`/proc/${pid}/task/${pid}/children`, "utf8").match(/\d+/g) ?? []).map(Number);
+const childrenOf = (pid) => (readFileSync(`/proc/${pid}/task/${pid}/children`, "utf8").match(/\d+/g) ?? []).map(Number);
 
 const kibibytes = (pid, field) =>
   Number(new RegExp(`${field}:\\s+(\\d+)`).exec(readFileSync(`/proc/${pid}/status`, "utf8"))[1]);

@@ -15,7 +15,6 @@ import {
   svgImage,
   UPRIGHT,
 } from "../support/images";
-
 import { buildCli } from "../support/serverProcess";
 
 vi.mock("node:child_process", { spy: true });

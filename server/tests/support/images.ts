@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { crc32, deflateSync } from "node:zlib";
 import sharp from "sharp";
+import { pngChunk, withChunks } from "../../photos/pngChunks";
 
 /** The colours of a generated picture's quarters when it is upright: top left, top right, bottom left, bottom right. */
 export const UPRIGHT = ["red", "green", "blue", "yellow"];
@@ -78,15 +79,9 @@ export async function pngClaiming(width, height) {
 
 /** A PNG of 1.5 MB whose text chunks unpack to 1.6 GB. Reading its header is enough to unpack them. */
 export async function pngFullOfText() {
-  const png = await transparentPng();
   const text = deflateSync(Buffer.alloc(40e6, "a"));
-  const chunks = Array.from({ length: 40 }, (_, n) => {
-    const chunk = Buffer.concat([Buffer.from(`....zTXtnote${n}\0\0`), text, Buffer.alloc(4)]);
-    chunk.writeUInt32BE(chunk.length - 12);
-    chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
-    return chunk;
-  });
-  return Buffer.concat([png.subarray(0, 33), ...chunks, png.subarray(33)]);
+  const chunks = Array.from({ length: 40 }, (_, n) => pngChunk("zTXt", Buffer.from(`note${n}\0\0`), text));
+  return withChunks(await transparentPng(), chunks);
 }
 
 /** A JPEG made an exact size by bytes after its end, where motion photos keep their video. */
